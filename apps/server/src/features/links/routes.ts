@@ -1,0 +1,44 @@
+import type { Router } from '../../http/router.ts';
+import { linkContract } from './link-contract.ts';
+import { matchContract } from './match-contract.ts';
+import { getLink, listLinks } from './queries.ts';
+
+export function addLinkRoutes(router: Router): void {
+  router.add('GET /links', async ({ db, userId }) => ({ items: await listLinks(db, userId) }));
+
+  router.add('POST /links', {
+    prepare: matchContract,
+    async handle(context, contract) {
+      await linkContract(context, context.userId, contract);
+      return getLink(context.db, context.userId, contract.customerNo);
+    },
+  });
+
+  router.add('PATCH /links/:no', async ({ db, userId, params, body }) => {
+    await db
+      .updateTable('links')
+      .set({ nickname: body.nickname })
+      .where('userId', '=', userId)
+      .where('customerNo', '=', params.no)
+      .execute();
+    return getLink(db, userId, params.no);
+  });
+
+  router.add('PUT /links/:no/default', async ({ db, userId, params }) => {
+    await db
+      .updateTable('users')
+      .set({ defaultCustomerNo: params.no })
+      .where('id', '=', userId)
+      .execute();
+    return getLink(db, userId, params.no);
+  });
+
+  router.add('DELETE /links/:no', async ({ db, userId, params }) => {
+    await db
+      .deleteFrom('links')
+      .where('userId', '=', userId)
+      .where('customerNo', '=', params.no)
+      .execute();
+    return {};
+  });
+}

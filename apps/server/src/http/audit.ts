@@ -1,0 +1,34 @@
+import type { Database } from '../db/connection.ts';
+import type { Actor } from './authenticate.ts';
+import { visitStrings } from './json-walk.ts';
+
+export interface AuditEvent {
+  actor: Actor;
+  ip: string;
+  now: Date;
+  /** The endpoint key. */
+  action: string;
+  /** The request's URL, which identifies the item or the search. */
+  target: string;
+  /** Every `customerNo` or `no` property in here is recorded as a customer whose data was accessed. */
+  data: unknown;
+}
+
+export async function appendAuditEntry(db: Database, event: AuditEvent): Promise<void> {
+  const customerNos = new Set<string>();
+  visitStrings(event.data, (text, propertyName) => {
+    if (propertyName === 'customerNo' || propertyName === 'no') customerNos.add(text);
+  });
+  await db
+    .insertInto('auditLog')
+    .values({
+      occurredAt: event.now,
+      actorId: event.actor.id,
+      actorName: event.actor.name,
+      ip: event.ip,
+      action: event.action,
+      target: event.target,
+      customerNos: [...customerNos],
+    })
+    .execute();
+}

@@ -1,0 +1,4 @@
+/** The source of business time. Only TOTP, the job queue and request signatures bypass it. */
+export interface Clock {
+  now(): Date;
+}
