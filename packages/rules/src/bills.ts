@@ -1,5 +1,7 @@
 import { addDays, type CalendarDate, type Holidays, isBusinessDay } from './calendar.ts';
 
+export const MAX_BILL_ID_LENGTH = 64;
+
 export const billStatuses = ['unpaid', 'paid', 'overdue', 'autoDebit'] as const;
 export type BillStatus = (typeof billStatuses)[number];
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../db/connection.ts';
 import type { LedgerKind } from '../../db/schema.ts';
+import { lockBills } from './lock-bills.ts';
 
 export interface NewLedgerEntry {
   billId: string;
@@ -14,6 +15,10 @@ export interface NewLedgerEntry {
 /** Appends `entries` and updates their bills' paid totals. An entry that exists already is ignored. */
 export async function postLedgerEntries(db: Database, entries: NewLedgerEntry[]): Promise<void> {
   if (entries.length === 0) return;
+  await lockBills(
+    db,
+    entries.map((entry) => entry.billId),
+  );
   const insertEntries = db
     .insertInto('ledgerEntries')
     .values(entries)
