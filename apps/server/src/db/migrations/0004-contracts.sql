@@ -15,6 +15,14 @@ create table contracts (
   inspection_due_on date,
   unique (customer_no, starts_on),
   check ((reading_start_day is null) = (reading_end_day is null)),
-  check (reading_end_day >= reading_start_day or reading_end_day <= 27)
+  check (reading_end_day >= reading_start_day or reading_end_day <= 27),
+  -- The date range excludes its last day, which a handover shares with the next contract. The number
+  -- is compared as a range because GiST has no text equality without an extension. Deferrable, so
+  -- that one statement can end a contract and open its successor in either order.
+  constraint contracts_do_not_overlap exclude using gist (
+    int8range(customer_no::bigint, customer_no::bigint, '[]') with &&,
+    daterange(starts_on, ends_on, case when ends_on = starts_on then '[]' else '[)' end) with &&
+  ) deferrable
 );
+create index on contracts (region);
 create index on contracts (inspection_due_on);

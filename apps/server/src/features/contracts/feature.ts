@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature.ts';
+import { addContractOfficeRoutes } from './office-routes.ts';
 
-export const contractsFeature: Feature = {};
+export const contractsFeature: Feature = { routes: [addContractOfficeRoutes] };
