@@ -1,8 +1,15 @@
-import type { PushMessage, Sender } from '../../apps/server/src/ports/senders.ts';
+import { randomUUID } from 'node:crypto';
+import type { Channel } from '@city-gas/rules/outbox';
+import type {
+  DeliveryOutcome,
+  PushMessage,
+  Sender,
+  SendResult,
+} from '../../apps/server/src/ports/senders.ts';
 import { type FaultMode, simulateFault } from './fault-mode.ts';
 
 export interface InboxMessage {
-  channel: 'sms' | 'messenger' | 'push';
+  channel: Channel;
   to: string;
   text: string;
   /** Push only. */
@@ -12,18 +19,43 @@ export interface InboxMessage {
 
 export interface StandInSender<Message> extends Sender<Message> {
   faultMode: FaultMode;
+  /** By phone number or push token, the failures that `sendMessages` reports. */
+  immediateFailures: Map<string, DeliveryOutcome>;
+  /** By phone number or push token, the failures that `getOutcomes` reports after an acceptance. */
+  lateFailures: Map<string, DeliveryOutcome>;
 }
 
-export function createStandInSender<Message>(
+export function createStandInSender<Message extends { to: string }>(
   deliverMessage: (message: Message) => void,
 ): StandInSender<Message> {
+  const immediateFailures = new Map<string, DeliveryOutcome>();
+  const lateFailures = new Map<string, DeliveryOutcome>();
+  const outcomesByProviderId = new Map<string, DeliveryOutcome>();
+
+  function sendMessage(message: Message): SendResult {
+    const immediateFailure = immediateFailures.get(message.to);
+    if (immediateFailure) return immediateFailure;
+    const lateFailure = lateFailures.get(message.to);
+    if (lateFailure) {
+      const providerId = randomUUID();
+      outcomesByProviderId.set(providerId, lateFailure);
+      return { status: 'accepted', providerId };
+    }
+    deliverMessage(message);
+    return { status: 'delivered' };
+  }
+
   return {
     faultMode: 'working',
+    immediateFailures,
+    lateFailures,
     async sendMessages(messages) {
       await simulateFault(this.faultMode);
-      for (const message of messages) deliverMessage(message);
-      return messages.map(() => ({ status: 'delivered' }));
+      return messages.map(sendMessage);
     },
-    getOutcomes: async () => new Map(),
+    async getOutcomes(providerIds) {
+      await simulateFault(this.faultMode);
+      return new Map([...outcomesByProviderId].filter(([id]) => providerIds.includes(id)));
+    },
   };
 }
