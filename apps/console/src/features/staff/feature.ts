@@ -1,0 +1,3 @@
+import type { ConsoleFeature } from '../../feature.ts';
+
+export const staffFeature: ConsoleFeature = {};

@@ -1,0 +1,3 @@
+import type { ConsoleFeature } from '../../feature.ts';
+
+export const tariffsFeature: ConsoleFeature = {};

@@ -1,0 +1,5 @@
+import type { Router } from '../../http/router.ts';
+
+export function addSessionRoutes(router: Router): void {
+  router.add('GET /office/session', ({ actor }) => actor);
+}
