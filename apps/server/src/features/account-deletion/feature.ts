@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature.ts';
+import { addAccountDeletionRoutes } from './routes.ts';
 
-export const accountDeletionFeature: Feature = {};
+export const accountDeletionFeature: Feature = { routes: [addAccountDeletionRoutes] };

@@ -1,3 +1,5 @@
 import type { Feature } from '../../feature.ts';
+import { addNoticeRoutes } from './notice-routes.ts';
+import { addTermsRoutes } from './terms-routes.ts';
 
-export const noticesFeature: Feature = {};
+export const noticesFeature: Feature = { routes: [addNoticeRoutes, addTermsRoutes] };

@@ -1,0 +1,3 @@
+export function serializeArticle<Row extends { publishedAt: Date }>({ publishedAt, ...row }: Row) {
+  return { ...row, publishedAt: publishedAt.toISOString() };
+}
