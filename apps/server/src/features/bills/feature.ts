@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature.ts';
+import { addBillRoutes } from './routes.ts';
 
-export const billsFeature: Feature = {};
+export const billsFeature: Feature = { routes: [addBillRoutes] };
