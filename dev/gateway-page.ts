@@ -26,7 +26,8 @@ const pageTexts = {
     return: 'Return to the app',
     close: 'Close without paying',
     decided: 'This payment has been decided.',
-    missing: 'There is no such payment. The stand-in forgets its payments when the server restarts.',
+    missing:
+      'There is no such payment. The stand-in forgets its payments when the server restarts.',
   },
 };
 
@@ -82,5 +83,8 @@ export function renderGatewayPage(session: GatewaySession): string {
 }
 
 export function renderMissingSessionPage(): string {
-  return renderDocument('ko', `<p>${pageTexts.ko.missing}</p><p lang="en">${pageTexts.en.missing}</p>`);
+  return renderDocument(
+    'ko',
+    `<p>${pageTexts.ko.missing}</p><p lang="en">${pageTexts.en.missing}</p>`,
+  );
 }

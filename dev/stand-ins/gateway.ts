@@ -1,7 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { type CalendarDate, getSeoulDate } from '@city-gas/rules/calendar';
 import type { Clock } from '../../apps/server/src/ports/clock.ts';
-import type { GatewayOrder, GatewayResult, GatewayTransaction, PaymentGateway } from '../../apps/server/src/ports/payment-gateway.ts';
+import type {
+  GatewayOrder,
+  GatewayResult,
+  GatewayTransaction,
+  PaymentGateway,
+} from '../../apps/server/src/ports/payment-gateway.ts';
 import { type FaultMode, simulateFault } from './fault-mode.ts';
 
 export interface GatewaySession {
@@ -38,8 +43,10 @@ export function createStandInGateway(clock: Clock): StandInGateway {
       const session = sessions.get(paymentId);
       if (session?.result.status !== 'open') return;
       if (outcome === 'approve') chargeSession(session);
-      if (outcome === 'authorize') session.result = { status: 'authorized', ...session.transaction };
-      if (outcome === 'refuse') session.result = { status: 'refused', reason: 'REJECT_CARD_COMPANY' };
+      if (outcome === 'authorize')
+        session.result = { status: 'authorized', ...session.transaction };
+      if (outcome === 'refuse')
+        session.result = { status: 'refused', reason: 'REJECT_CARD_COMPANY' };
     },
     async createSession(order) {
       await simulateFault(this.faultMode);
@@ -59,7 +66,10 @@ export function createStandInGateway(clock: Clock): StandInGateway {
     async confirmPayment({ paymentId, gatewayTxId, amountKrw }) {
       await simulateFault(this.faultMode);
       const session = sessions.get(paymentId);
-      if (session?.transaction.gatewayTxId !== gatewayTxId || session.transaction.amountKrw !== amountKrw) {
+      if (
+        session?.transaction.gatewayTxId !== gatewayTxId ||
+        session.transaction.amountKrw !== amountKrw
+      ) {
         return { status: 'refused', reason: 'NOT_FOUND_PAYMENT_SESSION' };
       }
       if (session.result.status === 'authorized') chargeSession(session);
@@ -69,7 +79,10 @@ export function createStandInGateway(clock: Clock): StandInGateway {
       await simulateFault(this.faultMode);
       if (refundIds.has(refundId)) return { status: 'refunded' };
       const session = sessions.get(paymentId);
-      if (session?.result.status !== 'approved' || session.result.refundedKrw + amountKrw > session.result.amountKrw) {
+      if (
+        session?.result.status !== 'approved' ||
+        session.result.refundedKrw + amountKrw > session.result.amountKrw
+      ) {
         return { status: 'refused', reason: 'NOT_CANCELABLE_AMOUNT' };
       }
       refundIds.add(refundId);

@@ -12,7 +12,14 @@ export const paymentMethodNames: Record<PaymentMethod, Localized> = {
   transfer: { ko: '계좌이체', en: 'Account transfer' },
 };
 
-export const cardIssuers = ['shinhan', 'kookmin', 'samsung', 'lotte', 'gwangju', 'hyundai'] as const;
+export const cardIssuers = [
+  'shinhan',
+  'kookmin',
+  'samsung',
+  'lotte',
+  'gwangju',
+  'hyundai',
+] as const;
 export type CardIssuer = (typeof cardIssuers)[number];
 
 export const cardIssuerNames: Record<CardIssuer, Localized> = {
@@ -40,7 +47,10 @@ export function sumOwedKrw(bills: { owedKrw: number }[]): number {
   return bills.reduce((total, bill) => total + bill.owedKrw, 0);
 }
 
-export function checkIssuer(method: PaymentMethod, issuer: CardIssuer | null | undefined): Verdict<'issuerRequired'> {
+export function checkIssuer(
+  method: PaymentMethod,
+  issuer: CardIssuer | null | undefined,
+): Verdict<'issuerRequired'> {
   return method === 'card' && !issuer ? refuseWith('issuerRequired') : allowed;
 }
 

@@ -9,7 +9,16 @@ import {
 } from '@city-gas/rules/pay';
 import { z } from 'zod';
 import type { EndpointTable, ErrorTable } from '../endpoint.ts';
-import { amountKrw, createTextInput, emptyResponse, householdParams, idParams, instant, period, version } from '../fields.ts';
+import {
+  amountKrw,
+  createTextInput,
+  emptyResponse,
+  householdParams,
+  idParams,
+  instant,
+  period,
+  version,
+} from '../fields.ts';
 import { createListSchema, pageQuery } from '../pagination.ts';
 import { bill, billId } from './bills.ts';
 
@@ -72,7 +81,10 @@ export const errors = {
   billNotPayable: { status: 409, title: 'A bill is already paid or scheduled for auto-debit.' },
   totalChanged: { status: 409, title: 'The amount is not the total that the bills are owed.' },
   paymentPending: { status: 409, title: 'A bill already has a pending payment.' },
-  paymentConfirming: { status: 409, title: 'The payment is being confirmed and cannot be cancelled.' },
+  paymentConfirming: {
+    status: 409,
+    title: 'The payment is being confirmed and cannot be cancelled.',
+  },
 } satisfies ErrorTable;
 
 export const endpoints = {
@@ -156,7 +168,11 @@ export const endpoints = {
     summary: 'Resolve a payment incident',
     access: ['billing'],
     params: idParams,
-    body: z.object({ state: z.enum(incidentStates), version, note: createTextInput(MAX_INCIDENT_NOTE_LENGTH) }),
+    body: z.object({
+      state: z.enum(incidentStates),
+      version,
+      note: createTextInput(MAX_INCIDENT_NOTE_LENGTH),
+    }),
     response: incident,
   },
 } satisfies EndpointTable;

@@ -10,7 +10,10 @@ import { loadOverdueCutoff } from './overdue-cutoff.ts';
 
 const tupleColumn = sql.raw<BillTuple>(BILL_TUPLE_SQL).as('tuple');
 
-export async function listOwedBills(context: OperationContext, contract: { id: number; customerNo: string }): Promise<Bill[]> {
+export async function listOwedBills(
+  context: OperationContext,
+  contract: { id: number; customerNo: string },
+): Promise<Bill[]> {
   const unsettledBills = await context.db
     .selectFrom('bills')
     .select(tupleColumn)
@@ -36,7 +39,10 @@ export async function listBilledYears(db: Database, contractId: number): Promise
   return rows.map((row) => row.year);
 }
 
-async function listLedgerEntries(db: Database, bill: { id: string; contractId: number }): Promise<LedgerEntry[]> {
+async function listLedgerEntries(
+  db: Database,
+  bill: { id: string; contractId: number },
+): Promise<LedgerEntry[]> {
   const rows = await db
     .selectFrom('ledgerEntries as entries')
     .leftJoin('payments', (join) =>
@@ -59,7 +65,11 @@ async function listLedgerEntries(db: Database, bill: { id: string; contractId: n
 }
 
 /** Throws `notFound` unless the user is linked to the bill's contract. */
-export async function getBillDetail(context: OperationContext, userId: string, billId: string): Promise<BillDetail> {
+export async function getBillDetail(
+  context: OperationContext,
+  userId: string,
+  billId: string,
+): Promise<BillDetail> {
   const row = await context.db
     .selectFrom('bills')
     .innerJoin('links', 'links.contractId', 'bills.contractId')

@@ -12,5 +12,7 @@ export function addBillRoutes(router: Router): void {
     years: await listBilledYears(context.db, context.contract.id),
   }));
 
-  router.add('GET /bills/:id', (context) => getBillDetail(context, context.userId, context.params.id));
+  router.add('GET /bills/:id', (context) =>
+    getBillDetail(context, context.userId, context.params.id),
+  );
 }

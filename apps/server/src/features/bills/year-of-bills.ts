@@ -13,7 +13,9 @@ export const yearOfBillsQuery = prepareHouseholdQuery<{ bills: BillTuple[] }>(
    )) as bills`,
 );
 
-export async function listYearOfBills(context: HotReadContext<'GET /customers/:no/bills'>): Promise<{ items: Bill[] }> {
+export async function listYearOfBills(
+  context: HotReadContext<'GET /customers/:no/bills'>,
+): Promise<{ items: Bill[] }> {
   const year = context.query.year ?? context.today.slice(0, 4);
   const { bills } = await yearOfBillsQuery.execute(context, `${year}-01`, `${year}-12`);
   const overdueCutoff = await loadOverdueCutoff(context);

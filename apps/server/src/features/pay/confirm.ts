@@ -2,8 +2,8 @@ import { addMinutes } from '@city-gas/rules/calendar';
 import type { Database } from '../../db/connection.ts';
 import type { GatewayResult, GatewayTransaction } from '../../ports/payment-gateway.ts';
 import type { Services } from '../../services.ts';
-import type { PaymentRecord } from './transitions.ts';
 import { getRetryTime } from './retry.ts';
+import type { PaymentRecord } from './transitions.ts';
 
 /** Longer than any gateway adapter waits for a confirm call. */
 const CONFIRM_TIMEOUT_MINUTES = 2;
@@ -26,7 +26,10 @@ export function isInFlight(confirmation: { startedAt: Date }, now: Date): boolea
  * Commits the intent to confirm, so that the worker resumes it after a crash. Returns false if the
  * payment is no longer pending. The update takes the row lock that cancellation and expiry take.
  */
-function recordIntent({ db, clock }: Services, { paymentId, gatewayTxId }: GatewayTransaction): Promise<boolean> {
+function recordIntent(
+  { db, clock }: Services,
+  { paymentId, gatewayTxId }: GatewayTransaction,
+): Promise<boolean> {
   const startedAt = clock.now();
   return db.transaction().execute(async (transaction) => {
     const pendingPayment = await transaction
@@ -40,13 +43,18 @@ function recordIntent({ db, clock }: Services, { paymentId, gatewayTxId }: Gatew
     await transaction
       .insertInto('paymentConfirmations')
       .values({ paymentId, gatewayTxId, startedAt })
-      .onConflict((conflict) => conflict.columns(['paymentId', 'gatewayTxId']).doUpdateSet({ startedAt }))
+      .onConflict((conflict) =>
+        conflict.columns(['paymentId', 'gatewayTxId']).doUpdateSet({ startedAt }),
+      )
       .execute();
     return true;
   });
 }
 
-async function confirmTransaction(services: Services, transaction: GatewayTransaction): Promise<GatewayResult> {
+async function confirmTransaction(
+  services: Services,
+  transaction: GatewayTransaction,
+): Promise<GatewayResult> {
   if (!(await recordIntent(services, transaction))) return { status: 'open' };
   const result = await services.paymentGateway.confirmPayment(transaction);
   if (result.status === 'refused' || result.status === 'open') {
@@ -78,5 +86,7 @@ export async function confirmIfAuthorized(
   if (!gatewayTxId) return result;
   const confirmResult = await confirmTransaction(services, { ...order, gatewayTxId });
   // Anyone can send a hint, so a refusal may concern a forged ID and not the order.
-  return confirmResult.status === 'refused' ? services.paymentGateway.getResult(payment.id) : confirmResult;
+  return confirmResult.status === 'refused'
+    ? services.paymentGateway.getResult(payment.id)
+    : confirmResult;
 }

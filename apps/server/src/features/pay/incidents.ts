@@ -21,7 +21,12 @@ export async function openIncident(db: Database, incident: NewIncident, now: Dat
 }
 
 /** Resolves an incident whose cause has gone, such as after a successful retry. */
-export async function clearIncident(db: Database, kind: IncidentKind, orderId: string, now: Date): Promise<void> {
+export async function clearIncident(
+  db: Database,
+  kind: IncidentKind,
+  orderId: string,
+  now: Date,
+): Promise<void> {
   await db
     .updateTable('paymentIncidents')
     .set({ state: 'resolved', resolvedAt: now, version: sql`version + 1` })

@@ -22,7 +22,10 @@ export const paymentRefundedMessage: MessageDefinition = {
       .where('payments.id', 'in', paymentIds)
       .execute();
     return new Map<string, GetVariables>(
-      refunds.map(({ id, customerNo, amountKrw }) => [id, (language) => ({ customerNo, amount: formatWon(amountKrw, language) })]),
+      refunds.map(({ id, customerNo, amountKrw }) => [
+        id,
+        (language) => ({ customerNo, amount: formatWon(amountKrw, language) }),
+      ]),
     );
   },
 };

@@ -19,11 +19,17 @@ function selectIncidents(db: Database) {
 type IncidentRow = InferResult<ReturnType<typeof selectIncidents>>[number];
 
 function convertIncidentRow(row: IncidentRow): PaymentIncident {
-  return { ...row, createdAt: row.createdAt.toISOString(), resolvedAt: row.resolvedAt?.toISOString() ?? null };
+  return {
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    resolvedAt: row.resolvedAt?.toISOString() ?? null,
+  };
 }
 
 async function getIncident(db: Database, id: string): Promise<PaymentIncident> {
-  const row = await selectIncidents(db).where('incidents.id', '=', id).executeTakeFirstOrThrow(createNotFoundError);
+  const row = await selectIncidents(db)
+    .where('incidents.id', '=', id)
+    .executeTakeFirstOrThrow(createNotFoundError);
   return convertIncidentRow(row);
 }
 
@@ -31,7 +37,11 @@ export function addPayOfficeRoutes(router: Router): void {
   router.add('GET /office/payment-incidents', async ({ db, query }) => {
     let incidents = selectIncidents(db);
     if (query.state) incidents = incidents.where('incidents.state', '=', query.state);
-    const page = await fetchPage(incidents, { columns: ['incidents.createdAt', 'incidents.id'], direction: 'desc' }, query);
+    const page = await fetchPage(
+      incidents,
+      { columns: ['incidents.createdAt', 'incidents.id'], direction: 'desc' },
+      query,
+    );
     return { ...page, items: page.items.map(convertIncidentRow) };
   });
 

@@ -54,7 +54,11 @@ function convertPaymentRow(row: PaymentRow, userId: string): Payment {
 }
 
 /** Throws `notFound` unless the user is linked to the payment's contract. */
-export async function getPayment(db: Database, userId: string, paymentId: string): Promise<Payment> {
+export async function getPayment(
+  db: Database,
+  userId: string,
+  paymentId: string,
+): Promise<Payment> {
   const row = await selectVisiblePayments(db, userId)
     .where('payments.id', '=', paymentId)
     .executeTakeFirstOrThrow(createNotFoundError);
@@ -66,7 +70,12 @@ export async function assertPayer(db: Database, userId: string, paymentId: strin
   if (!payment.isOwn) throw new RequestError('forbidden');
 }
 
-export async function listPayments({ db, userId, contract, query }: RouteContext<'GET /customers/:no/payments'>) {
+export async function listPayments({
+  db,
+  userId,
+  contract,
+  query,
+}: RouteContext<'GET /customers/:no/payments'>) {
   const page = await fetchPage(
     selectVisiblePayments(db, userId).where('payments.contractId', '=', contract.id),
     { columns: ['payments.createdAt', 'payments.id'], direction: 'desc' },
@@ -75,7 +84,9 @@ export async function listPayments({ db, userId, contract, query }: RouteContext
   return { ...page, items: page.items.map((row) => convertPaymentRow(row, userId)) };
 }
 
-export async function getCheckout(context: RouteContext<'GET /customers/:no/checkout'>): Promise<Checkout> {
+export async function getCheckout(
+  context: RouteContext<'GET /customers/:no/checkout'>,
+): Promise<Checkout> {
   const { db, userId, contract } = context;
   const pendingRows = await selectVisiblePayments(db, userId)
     .where('payments.contractId', '=', contract.id)

@@ -13,7 +13,12 @@ function claimDuePayments({ db, now }: OperationContext, batchSize: number) {
     .limit(batchSize)
     .forNoKeyUpdate()
     .skipLocked();
-  return db.updateTable('payments').set({ nextCheckAt: getRetryTime(now) }).where('id', 'in', duePayments).returning('id').execute();
+  return db
+    .updateTable('payments')
+    .set({ nextCheckAt: getRetryTime(now) })
+    .where('id', 'in', duePayments)
+    .returning('id')
+    .execute();
 }
 
 function reportIfPending({ db, now }: OperationContext, paymentId: string): Promise<void> {
@@ -27,7 +32,11 @@ function reportIfPending({ db, now }: OperationContext, paymentId: string): Prom
       .forShare()
       .executeTakeFirst();
     if (!payment) return;
-    await openIncident(transaction, { kind: 'gatewayUnreachable', orderId: paymentId, expectedKrw: payment.amountKrw }, now);
+    await openIncident(
+      transaction,
+      { kind: 'gatewayUnreachable', orderId: paymentId, expectedKrw: payment.amountKrw },
+      now,
+    );
   });
 }
 

@@ -16,29 +16,47 @@ function selectRecords(db: Database) {
 
 type LocalRecord = InferResult<ReturnType<typeof selectRecords>>[number];
 
-function findDifference(record: LocalRecord, charge: GatewayCharge | undefined): NewIncident | undefined {
+function findDifference(
+  record: LocalRecord,
+  charge: GatewayCharge | undefined,
+): NewIncident | undefined {
   const { id: orderId, amountKrw: expectedKrw } = record;
   // `settlePayment` has reported this one already.
   if (record.failureReason === 'amountMismatch') return undefined;
   if (!charge) return { kind: 'missingCharge', orderId, expectedKrw, gatewayKrw: 0 };
   const chargedKrw = record.status === 'approved' ? expectedKrw : 0;
   if (charge.amountKrw !== chargedKrw) {
-    return { kind: 'amountMismatch', orderId, expectedKrw: chargedKrw, gatewayKrw: charge.amountKrw };
+    return {
+      kind: 'amountMismatch',
+      orderId,
+      expectedKrw: chargedKrw,
+      gatewayKrw: charge.amountKrw,
+    };
   }
   // The gateway may have made a pending refund whose response was lost.
   if (record.refundState === 'pending' && charge.refundedKrw === record.refundKrw) return undefined;
   const refundedKrw = record.refundState === 'refunded' ? (record.refundKrw ?? 0) : 0;
   if (charge.refundedKrw === refundedKrw) return undefined;
-  return { kind: 'refundMismatch', orderId, expectedKrw: refundedKrw, gatewayKrw: charge.refundedKrw };
+  return {
+    kind: 'refundMismatch',
+    orderId,
+    expectedKrw: refundedKrw,
+    gatewayKrw: charge.refundedKrw,
+  };
 }
 
 /**
  * Settles a charge that was never reported to us, then compares fresh copies of both sides: the list
  * may be outdated, and a charge made just before midnight may be approved here on the next date.
  */
-async function verifyDifference({ services, db, now }: OperationContext, paymentId: string): Promise<void> {
+async function verifyDifference(
+  { services, db, now }: OperationContext,
+  paymentId: string,
+): Promise<void> {
   await settlePayment(services, paymentId);
-  const record = await selectRecords(db).where('payments.id', '=', paymentId).executeTakeFirstOrThrow();
+  const record = await selectRecords(db)
+    .where('payments.id', '=', paymentId)
+    .executeTakeFirstOrThrow();
   const result = await services.paymentGateway.getResult(paymentId);
   const incident = findDifference(record, result.status === 'approved' ? result : undefined);
   if (incident) await openIncident(db, incident, now);
@@ -55,7 +73,11 @@ async function reconcileDate(context: OperationContext, date: CalendarDate): Pro
     .where((where) =>
       where.or([
         where('payments.id', '=', sql<string>`any(${chargedPaymentIds})`),
-        where('approvedAt', '>=', getSeoulInstant(date)).and('approvedAt', '<', getSeoulInstant(addDays(date, 1))),
+        where('approvedAt', '>=', getSeoulInstant(date)).and(
+          'approvedAt',
+          '<',
+          getSeoulInstant(addDays(date, 1)),
+        ),
       ]),
     )
     .execute();
@@ -65,7 +87,11 @@ async function reconcileDate(context: OperationContext, date: CalendarDate): Pro
     charges.delete(record.id);
   }
   for (const [orderId, { amountKrw }] of charges) {
-    await openIncident(db, { kind: 'unknownCharge', orderId, expectedKrw: 0, gatewayKrw: amountKrw }, now);
+    await openIncident(
+      db,
+      { kind: 'unknownCharge', orderId, expectedKrw: 0, gatewayKrw: amountKrw },
+      now,
+    );
   }
   await db
     .insertInto('reconciliations')
@@ -80,9 +106,16 @@ const MAX_BACKLOG_DAYS = 7;
 /** Compares each finished date with the gateway's records, once. A failed date is retried. */
 export async function reconcilePayments(context: OperationContext): Promise<void> {
   const { services, db, today } = context;
-  const latest = await db.selectFrom('reconciliations').select('date').orderBy('date', 'desc').limit(1).executeTakeFirst();
+  const latest = await db
+    .selectFrom('reconciliations')
+    .select('date')
+    .orderBy('date', 'desc')
+    .limit(1)
+    .executeTakeFirst();
   const latestDate = latest?.date ?? addDays(today, -2);
-  const dates = Array.from({ length: MAX_BACKLOG_DAYS }, (_, index) => addDays(today, index - MAX_BACKLOG_DAYS));
+  const dates = Array.from({ length: MAX_BACKLOG_DAYS }, (_, index) =>
+    addDays(today, index - MAX_BACKLOG_DAYS),
+  );
   try {
     for (const date of dates) if (date > latestDate) await reconcileDate(context, date);
   } catch (error) {

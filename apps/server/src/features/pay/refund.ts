@@ -15,24 +15,52 @@ type RefundOutcome = 'refunded' | 'refused' | 'unknown';
 /** Shown on the gateway's own receipt. */
 const REFUND_REASON = '과오납 환불';
 
-export async function scheduleRefund(transaction: Database, { paymentId, gatewayTxId, amountKrw }: GatewayTransaction, now: Date): Promise<void> {
-  await transaction.insertInto('paymentRefunds').values({ paymentId, gatewayTxId, amountKrw, nextAttemptAt: now }).execute();
+export async function scheduleRefund(
+  transaction: Database,
+  { paymentId, gatewayTxId, amountKrw }: GatewayTransaction,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .insertInto('paymentRefunds')
+    .values({ paymentId, gatewayTxId, amountKrw, nextAttemptAt: now })
+    .execute();
 }
 
 function selectPendingRefund(db: Database, paymentId: string) {
-  return db.selectFrom('paymentRefunds').selectAll().where('paymentId', '=', paymentId).where('state', '=', 'pending');
+  return db
+    .selectFrom('paymentRefunds')
+    .selectAll()
+    .where('paymentId', '=', paymentId)
+    .where('state', '=', 'pending');
 }
 
-async function requestRefund(gateway: PaymentGateway, { id, paymentId, gatewayTxId, amountKrw }: Refund): Promise<RefundOutcome> {
-  const { status } = await gateway.refundPayment({ refundId: id, paymentId, gatewayTxId, amountKrw, reason: REFUND_REASON });
+async function requestRefund(
+  gateway: PaymentGateway,
+  { id, paymentId, gatewayTxId, amountKrw }: Refund,
+): Promise<RefundOutcome> {
+  const { status } = await gateway.refundPayment({
+    refundId: id,
+    paymentId,
+    gatewayTxId,
+    amountKrw,
+    reason: REFUND_REASON,
+  });
   if (status === 'refunded') return status;
   // The gateway also refuses when the money has been returned already, such as from its dashboard.
   const charge = await gateway.getResult(paymentId);
   return charge.status === 'approved' && charge.refundedKrw >= amountKrw ? 'refunded' : 'refused';
 }
 
-async function completeRefund(transaction: Database, { id, paymentId }: Refund, now: Date): Promise<void> {
-  await transaction.updateTable('paymentRefunds').set({ state: 'refunded', refundedAt: now }).where('id', '=', id).execute();
+async function completeRefund(
+  transaction: Database,
+  { id, paymentId }: Refund,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .updateTable('paymentRefunds')
+    .set({ state: 'refunded', refundedAt: now })
+    .where('id', '=', id)
+    .execute();
   const payers = await transaction
     .selectFrom('payments')
     .innerJoin('users', 'users.id', 'payments.userId')
@@ -43,33 +71,58 @@ async function completeRefund(transaction: Database, { id, paymentId }: Refund, 
 }
 
 /** Keeps money that the gateway will not return as credit, which a refund claim can draw on. */
-async function convertToCredit(transaction: Database, { id, paymentId, amountKrw }: Refund, now: Date): Promise<void> {
-  await transaction.updateTable('paymentRefunds').set({ state: 'credited' }).where('id', '=', id).execute();
+async function convertToCredit(
+  transaction: Database,
+  { id, paymentId, amountKrw }: Refund,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .updateTable('paymentRefunds')
+    .set({ state: 'credited' })
+    .where('id', '=', id)
+    .execute();
   const { billId } = await transaction
     .selectFrom('paymentBills')
     .select('billId')
     .where('paymentId', '=', paymentId)
     .orderBy('billId')
     .executeTakeFirstOrThrow();
-  await postLedgerEntries(transaction, [{ billId, kind: 'app', amountKrw, reference: id, receivedAt: now }]);
-  await openIncident(transaction, { kind: 'refundRefused', orderId: paymentId, expectedKrw: amountKrw }, now);
+  await postLedgerEntries(transaction, [
+    { billId, kind: 'app', amountKrw, reference: id, receivedAt: now },
+  ]);
+  await openIncident(
+    transaction,
+    { kind: 'refundRefused', orderId: paymentId, expectedKrw: amountKrw },
+    now,
+  );
 }
 
 /** Sends the payment's pending refund, if it has one. Returns false if the refund stays pending. */
-export async function sendPendingRefund({ db, clock, log, paymentGateway }: Services, paymentId: string): Promise<boolean> {
+export async function sendPendingRefund(
+  { db, clock, log, paymentGateway }: Services,
+  paymentId: string,
+): Promise<boolean> {
   const refund = await selectPendingRefund(db, paymentId).executeTakeFirst();
   if (!refund) return true;
-  const outcome = await requestRefund(paymentGateway, refund).catch((error: unknown): RefundOutcome => {
-    log.warn({ err: error, paymentId }, 'Refund request failed');
-    return 'unknown';
-  });
+  const outcome = await requestRefund(paymentGateway, refund).catch(
+    (error: unknown): RefundOutcome => {
+      log.warn({ err: error, paymentId }, 'Refund request failed');
+      return 'unknown';
+    },
+  );
 
   await db.transaction().execute(async (transaction) => {
-    const lockedRefund = await selectPendingRefund(transaction, paymentId).forUpdate().executeTakeFirst();
+    const lockedRefund = await selectPendingRefund(transaction, paymentId)
+      .forUpdate()
+      .executeTakeFirst();
     if (!lockedRefund) return;
     const now = clock.now();
     if (outcome === 'unknown') {
-      await openIncident(transaction, { kind: 'refundDelayed', orderId: paymentId, expectedKrw: refund.amountKrw }, now);
+      await openIncident(
+        transaction,
+        { kind: 'refundDelayed', orderId: paymentId, expectedKrw: refund.amountKrw },
+        now,
+      );
       return;
     }
     if (outcome === 'refunded') await completeRefund(transaction, refund, now);
@@ -89,7 +142,12 @@ function claimDueRefunds({ db, now }: OperationContext, batchSize: number) {
     .limit(batchSize)
     .forUpdate()
     .skipLocked();
-  return db.updateTable('paymentRefunds').set({ nextAttemptAt: getRetryTime(now) }).where('id', 'in', dueRefunds).returning('paymentId').execute();
+  return db
+    .updateTable('paymentRefunds')
+    .set({ nextAttemptAt: getRetryTime(now) })
+    .where('id', 'in', dueRefunds)
+    .returning('paymentId')
+    .execute();
 }
 
 export function sendDueRefunds(context: OperationContext): Promise<void> {

@@ -14,7 +14,11 @@ const SETTLE_WAIT_MS = 5_000;
  * For requests that a customer waits on. If the gateway is slow or down they get the stored status,
  * while the settlement continues in the background or is left to the worker.
  */
-async function trySettlePayment(services: Services, paymentId: string, options?: SettleOptions): Promise<void> {
+async function trySettlePayment(
+  services: Services,
+  paymentId: string,
+  options?: SettleOptions,
+): Promise<void> {
   const settlement = settlePayment(services, paymentId, options).catch((error: unknown) => {
     services.log.warn({ err: error, paymentId }, 'Payment settlement failed');
   });
@@ -43,7 +47,9 @@ export function addPayRoutes(router: Router): void {
   router.add('POST /payments/:id/cancel', {
     async prepare({ services, db, userId, params }) {
       await assertPayer(db, userId, params.id);
-      await settlePayment(services, params.id, { shouldCancel: true }).catch(throwServiceUnavailable);
+      await settlePayment(services, params.id, { shouldCancel: true }).catch(
+        throwServiceUnavailable,
+      );
     },
     async handle({ db, userId, params }) {
       const payment = await getPayment(db, userId, params.id);
@@ -66,7 +72,9 @@ export function addPayRoutes(router: Router): void {
 
   router.add('POST /payments/callback', {
     prepare: ({ services, body }) =>
-      settlePayment(services, body.paymentId, { gatewayTxId: body.gatewayTxId }).catch(throwServiceUnavailable),
+      settlePayment(services, body.paymentId, { gatewayTxId: body.gatewayTxId }).catch(
+        throwServiceUnavailable,
+      ),
     handle: () => ({}),
   });
 }

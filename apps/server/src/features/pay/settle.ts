@@ -40,11 +40,19 @@ function assertSameOrder(result: GatewayResult, paymentId: string): void {
   }
 }
 
-async function scheduleCheck(db: Database, paymentId: string, nextCheckAt: Date | null): Promise<void> {
+async function scheduleCheck(
+  db: Database,
+  paymentId: string,
+  nextCheckAt: Date | null,
+): Promise<void> {
   await db.updateTable('payments').set({ nextCheckAt }).where('id', '=', paymentId).execute();
 }
 
-async function recordNoDecision(transaction: Database, payment: PaymentRecord, { checkedAt, shouldCancel }: GatewayCheck): Promise<void> {
+async function recordNoDecision(
+  transaction: Database,
+  payment: PaymentRecord,
+  { checkedAt, shouldCancel }: GatewayCheck,
+): Promise<void> {
   const nextCheckAt = getNextLateCheck(payment.createdAt, checkedAt);
   if (payment.status !== 'pending') return scheduleCheck(transaction, payment.id, nextCheckAt);
 
@@ -55,12 +63,25 @@ async function recordNoDecision(transaction: Database, payment: PaymentRecord, {
     return closePayment(transaction, payment.id, { status: 'cancelled', nextCheckAt });
   }
   if (canClose && checkedAt >= expiresAt) {
-    return closePayment(transaction, payment.id, { status: 'failed', failureReason: 'expired', nextCheckAt });
+    return closePayment(transaction, payment.id, {
+      status: 'failed',
+      failureReason: 'expired',
+      nextCheckAt,
+    });
   }
-  return scheduleCheck(transaction, payment.id, confirmations.length > 0 ? getRetryTime(checkedAt) : expiresAt);
+  return scheduleCheck(
+    transaction,
+    payment.id,
+    confirmations.length > 0 ? getRetryTime(checkedAt) : expiresAt,
+  );
 }
 
-async function recordCheck(transaction: Database, payment: PaymentRecord, check: GatewayCheck, now: Date): Promise<void> {
+async function recordCheck(
+  transaction: Database,
+  payment: PaymentRecord,
+  check: GatewayCheck,
+  now: Date,
+): Promise<void> {
   const { result } = check;
   switch (result.status) {
     case 'approved':
@@ -84,22 +105,33 @@ async function recordCheck(transaction: Database, payment: PaymentRecord, check:
  *
  * Call it outside any transaction: no connection is held while the gateway is called.
  */
-export async function settlePayment(services: Services, paymentId: string, options: SettleOptions = {}): Promise<void> {
+export async function settlePayment(
+  services: Services,
+  paymentId: string,
+  options: SettleOptions = {},
+): Promise<void> {
   if (!isPaymentId(paymentId)) return;
   const { db, clock, paymentGateway } = services;
-  const selectPayment = (source: Database) => source.selectFrom('payments').selectAll().where('id', '=', paymentId);
+  const selectPayment = (source: Database) =>
+    source.selectFrom('payments').selectAll().where('id', '=', paymentId);
   const payment = await selectPayment(db).executeTakeFirst();
   if (!payment || isCharged(payment)) return;
 
   const checkedAt = clock.now();
   let result = await paymentGateway.getResult(payment.id);
-  if (payment.status === 'pending' && !options.shouldCancel && checkedAt < getPaymentExpiry(payment.createdAt)) {
+  if (
+    payment.status === 'pending' &&
+    !options.shouldCancel &&
+    checkedAt < getPaymentExpiry(payment.createdAt)
+  ) {
     result = await confirmIfAuthorized(services, payment, result, options.gatewayTxId);
   }
   assertSameOrder(result, payment.id);
 
   await db.transaction().execute(async (transaction) => {
-    const lockedPayment = await selectPayment(transaction).forNoKeyUpdate().executeTakeFirstOrThrow();
+    const lockedPayment = await selectPayment(transaction)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
     if (isCharged(lockedPayment)) return;
     const now = clock.now();
     await recordCheck(transaction, lockedPayment, { ...options, result, checkedAt }, now);

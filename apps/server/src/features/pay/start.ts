@@ -21,13 +21,20 @@ interface GatewaySession extends GatewayOrder {
 function formatOrderName(firstPeriod: Period, billCount: number, language: Language): string {
   const month = formatPeriod(firstPeriod, language);
   const otherCount = billCount - 1;
-  if (otherCount === 0) return { ko: `${month} 도시가스 요금`, en: `Gas bill for ${month}` }[language];
-  return { ko: `${month} 도시가스 요금 외 ${otherCount}건`, en: `Gas bill for ${month} and ${otherCount} more` }[language];
+  if (otherCount === 0)
+    return { ko: `${month} 도시가스 요금`, en: `Gas bill for ${month}` }[language];
+  return {
+    ko: `${month} 도시가스 요금 외 ${otherCount}건`,
+    en: `Gas bill for ${month} and ${otherCount} more`,
+  }[language];
 }
 
 async function assertPayable(context: StartContext, bills: BillFacts[]): Promise<void> {
   const overdueCutoff = await loadOverdueCutoff(context);
-  const balances = bills.map((bill) => ({ status: getBillStatus(bill, overdueCutoff), owedKrw: getOwedKrw(bill) }));
+  const balances = bills.map((bill) => ({
+    status: getBillStatus(bill, overdueCutoff),
+    owedKrw: getOwedKrw(bill),
+  }));
   enforceVerdict(checkPayment(balances, context.body));
 }
 
@@ -72,7 +79,18 @@ export async function insertPayment(context: StartContext, session: GatewaySessi
   const { paymentId, contractId, method, issuer, amountKrw, url } = session;
   await db
     .insertInto('payments')
-    .values({ id: paymentId, userId, contractId, method, issuer, amountKrw, url, hasUnseenResult: true, createdAt: now, nextCheckAt: getPaymentExpiry(now) })
+    .values({
+      id: paymentId,
+      userId,
+      contractId,
+      method,
+      issuer,
+      amountKrw,
+      url,
+      hasUnseenResult: true,
+      createdAt: now,
+      nextCheckAt: getPaymentExpiry(now),
+    })
     .execute();
 
   // A receipt or a correction may have been posted while the gateway was being called.
@@ -83,6 +101,8 @@ export async function insertPayment(context: StartContext, session: GatewaySessi
     .values(bills.map((bill) => ({ paymentId, billId: bill.id, amountKrw: getOwedKrw(bill) })))
     .execute()
     .catch((error: unknown) => {
-      throw isConstraintViolation(error, 'one_pending_payment_per_bill') ? new RequestError('paymentPending') : error;
+      throw isConstraintViolation(error, 'one_pending_payment_per_bill')
+        ? new RequestError('paymentPending')
+        : error;
     });
 }

@@ -15,13 +15,21 @@ import { scheduleRefund } from './refund.ts';
 export type PaymentRecord = Selectable<DB['payments']>;
 
 /** Stores a payment's outcome and frees its bills for another payment. */
-export async function closePayment(transaction: Database, paymentId: string, outcome: Updateable<DB['payments']>): Promise<void> {
+export async function closePayment(
+  transaction: Database,
+  paymentId: string,
+  outcome: Updateable<DB['payments']>,
+): Promise<void> {
   await transaction
     .updateTable('payments')
     .set({ failureReason: null, hasUnseenResult: false, nextCheckAt: null, ...outcome })
     .where('id', '=', paymentId)
     .execute();
-  await transaction.updateTable('paymentBills').set({ isPending: false }).where('paymentId', '=', paymentId).execute();
+  await transaction
+    .updateTable('paymentBills')
+    .set({ isPending: false })
+    .where('paymentId', '=', paymentId)
+    .execute();
   await transaction.deleteFrom('paymentConfirmations').where('paymentId', '=', paymentId).execute();
 }
 
@@ -33,20 +41,32 @@ async function generateReceiptNo(db: Database, now: Date): Promise<string> {
 }
 
 /** Pays what the chosen bills are still owed, and schedules a refund of the rest. */
-export async function approvePayment(transaction: Database, { paymentId, gatewayTxId }: GatewayCharge, now: Date): Promise<void> {
+export async function approvePayment(
+  transaction: Database,
+  { paymentId, gatewayTxId }: GatewayCharge,
+  now: Date,
+): Promise<void> {
   const shares = await transaction
     .selectFrom('paymentBills')
     .select(['billId', 'amountKrw'])
     .where('paymentId', '=', paymentId)
     .execute();
-  const bills = await lockBills(transaction, shares.map((share) => share.billId));
+  const bills = await lockBills(
+    transaction,
+    shares.map((share) => share.billId),
+  );
   const owedKrwByBillId = new Map(bills.map((bill) => [bill.id, getOwedKrw(bill)]));
   const { allocations, excessKrw } = allocatePayment(
     shares.map((share) => ({ ...share, owedKrw: owedKrwByBillId.get(share.billId) ?? 0 })),
   );
   await postLedgerEntries(
     transaction,
-    allocations.map((allocation) => ({ ...allocation, kind: 'app', reference: paymentId, receivedAt: now })),
+    allocations.map((allocation) => ({
+      ...allocation,
+      kind: 'app',
+      reference: paymentId,
+      receivedAt: now,
+    })),
   );
   if (excessKrw > 0) {
     await scheduleRefund(transaction, { paymentId, gatewayTxId, amountKrw: excessKrw }, now);
@@ -61,12 +81,26 @@ export async function approvePayment(transaction: Database, { paymentId, gateway
 }
 
 /** Handles a charge whose amount is not the payment's: it pays no bill and is refunded in full. */
-export async function rejectCharge(transaction: Database, payment: PaymentRecord, charge: GatewayCharge, now: Date): Promise<void> {
+export async function rejectCharge(
+  transaction: Database,
+  payment: PaymentRecord,
+  charge: GatewayCharge,
+  now: Date,
+): Promise<void> {
   await scheduleRefund(transaction, charge, now);
   await openIncident(
     transaction,
-    { kind: 'amountMismatch', orderId: payment.id, expectedKrw: payment.amountKrw, gatewayKrw: charge.amountKrw },
+    {
+      kind: 'amountMismatch',
+      orderId: payment.id,
+      expectedKrw: payment.amountKrw,
+      gatewayKrw: charge.amountKrw,
+    },
     now,
   );
-  await closePayment(transaction, payment.id, { status: 'failed', failureReason: 'amountMismatch', gatewayTxId: charge.gatewayTxId });
+  await closePayment(transaction, payment.id, {
+    status: 'failed',
+    failureReason: 'amountMismatch',
+    gatewayTxId: charge.gatewayTxId,
+  });
 }
