@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { Sweep } from '../../feature.ts';
+import { releaseFiles } from '../files/attach-files.ts';
+
+const BATCH_SIZE = 1000;
+
+/** Complaint records are kept for three years after they are closed. */
+export const requestRetentionSweep: Sweep = {
+  name: 'delete-old-requests',
+  interval: 'hour',
+  run: (context) =>
+    context.db.transaction().execute(async (db) => {
+      const requests = await db
+        .selectFrom('requests')
+        .select('id')
+        .where('state', 'in', ['done', 'rejected'])
+        .where('updatedAt', '<', sql<Date>`${context.now}::timestamptz - interval '3 years'`)
+        .limit(BATCH_SIZE)
+        .forUpdate()
+        .skipLocked()
+        .execute();
+      if (requests.length === 0) return;
+      const requestIds = requests.map((request) => request.id);
+      const attachments = await db
+        .deleteFrom('requestAttachments')
+        .where('requestId', 'in', requestIds)
+        .returning('fileId')
+        .execute();
+      await db.deleteFrom('requests').where('id', 'in', requestIds).execute();
+      const fileIds = attachments.map((attachment) => attachment.fileId);
+      await releaseFiles({ ...context, db }, fileIds);
+    }),
+};
