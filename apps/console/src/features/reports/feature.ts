@@ -1,3 +1,27 @@
+import CrisisAlertIcon from '@mui/icons-material/CrisisAlertOutlined';
+import PhoneInTalkIcon from '@mui/icons-material/PhoneInTalkOutlined';
 import type { ConsoleFeature } from '../../feature.ts';
+import { messages } from './messages.ts';
+import { OnCallPage } from './on-call-page.tsx';
+import { ReportsPage } from './reports-page.tsx';
+import { SafetyBanner } from './safety-banner.tsx';
 
-export const reportsFeature: ConsoleFeature = {};
+const { ko, en } = messages;
+
+export const reportsFeature: ConsoleFeature = {
+  pages: [
+    {
+      path: '/reports',
+      roles: ['safety'],
+      component: ReportsPage,
+      menu: { label: { ko: ko.title, en: en.title }, icon: CrisisAlertIcon },
+    },
+    {
+      path: '/on-call',
+      roles: ['safety'],
+      component: OnCallPage,
+      menu: { label: { ko: ko.onCallTitle, en: en.onCallTitle }, icon: PhoneInTalkIcon },
+    },
+  ],
+  banner: { roles: ['safety'], component: SafetyBanner },
+};

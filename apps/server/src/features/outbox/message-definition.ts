@@ -7,7 +7,10 @@ export type GetVariables = (language: Language) => Record<string, string>;
 /** How a feature words one type of message. */
 export interface MessageDefinition {
   type: MessageType;
-  /** `body` holds `#{name}` placeholders, the syntax of KakaoTalk templates. */
+  /**
+   * `body` holds `#{name}` placeholders, the syntax of KakaoTalk templates. `#{customerNo}` defaults
+   * to the number of the recipient's contract.
+   */
   templates: Localized<{ title: string; body: string }>;
   /**
    * Loads the template variables of a batch, by reference ID, just before it is sent. A reference

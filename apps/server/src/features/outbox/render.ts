@@ -2,7 +2,7 @@ import { getMessageState } from '@city-gas/rules/outbox';
 import type { MessageType } from '@city-gas/rules/reminders';
 import type { OperationContext } from '../../http/route-context.ts';
 import type { Delivery } from './deliveries.ts';
-import type { MessageDefinition } from './message-definition.ts';
+import type { GetVariables, MessageDefinition } from './message-definition.ts';
 
 export interface Content {
   type: MessageType;
@@ -11,12 +11,22 @@ export interface Content {
   variables: Record<string, string>;
 }
 
-function fillTemplate(template: string, variables: Record<string, string>): string {
-  return template.replace(/#\{(\w+)\}/g, (_, name: string) => {
-    const value = variables[name];
-    if (value === undefined) throw new Error(`The template variable "${name}" has no value`);
-    return value;
-  });
+function renderContent(
+  { type, templates }: MessageDefinition,
+  getVariables: GetVariables,
+  { language, customerNo }: Delivery,
+): Content {
+  const values = getVariables(language);
+  const variables: Content['variables'] = {};
+  const fillTemplate = (template: string) =>
+    template.replace(/#\{(\w+)\}/g, (_, name: string) => {
+      const value = values[name] ?? (name === 'customerNo' ? customerNo : null);
+      if (value === null) throw new Error(`The variable "${name}" of "${type}" has no value`);
+      variables[name] = value;
+      return value;
+    });
+  const { title, body } = templates[language];
+  return { type, title: fillTemplate(title), body: fillTemplate(body), variables };
 }
 
 /** Words the messages that are still relevant, and records why each of the others is skipped. */
@@ -31,15 +41,9 @@ export async function renderDeliveries(
   const variablesByRefId = await definition.loadVariables(context, [...refIds]);
 
   for (const delivery of deliveries) {
-    const variables = variablesByRefId.get(delivery.refId)?.(delivery.language);
-    if (variables && !delivery.isUnlinked) {
-      const { title, body } = definition.templates[delivery.language];
-      contents.set(delivery, {
-        type: definition.type,
-        title: fillTemplate(title, variables),
-        body: fillTemplate(body, variables),
-        variables,
-      });
+    const getVariables = variablesByRefId.get(delivery.refId);
+    if (getVariables && !delivery.isUnlinked) {
+      contents.set(delivery, renderContent(definition, getVariables, delivery));
     } else if (getMessageState(delivery.statuses) === 'skipped') {
       delivery.reason = delivery.isUnlinked ? 'unlinked' : 'obsolete';
     }
