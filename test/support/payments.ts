@@ -1,7 +1,13 @@
 import type { ApiClient } from '@city-gas/contract/client';
 import { addMinutes } from '@city-gas/rules/calendar';
 import { postLedgerEntries } from '../../apps/server/src/features/ledger/post-entries.ts';
-import { createBill, createHousehold, createLink, createOfficeClient, createUser } from './factories.ts';
+import {
+  createBill,
+  createHousehold,
+  createLink,
+  createOfficeClient,
+  createUser,
+} from './factories.ts';
 import type { TestServer } from './test-server.ts';
 
 /** Starts a card payment of the bills' full amounts. */
@@ -30,25 +36,42 @@ export async function createPendingPayment(server: TestServer) {
     cancelPayment: () => household.api('POST /payments/:id/cancel', { params }),
     /** Unlike `fetchPayment`, this does not prompt the server to ask the gateway. */
     async readStatus() {
-      const { items } = await household.api('GET /customers/:no/payments', { params: household.params, query: {} });
+      const { items } = await household.api('GET /customers/:no/payments', {
+        params: household.params,
+        query: {},
+      });
       return items.find((item) => item.id === payment.id)?.status;
     },
   };
 }
 
-export async function addHouseholdMember(server: TestServer, contract: { id: number; customerNo: string }) {
+export async function addHouseholdMember(
+  server: TestServer,
+  contract: { id: number; customerNo: string },
+) {
   const member = await createUser(server, { name: '홍민수' });
   await createLink(server, member, contract);
   return member;
 }
 
-export async function decideAtGateway(server: TestServer, payment: { id: string }, outcome: 'approve' | 'refuse', { callback = true } = {}) {
-  await server.app.inject({ method: 'POST', url: `/dev/gateway/${payment.id}`, body: { outcome, callback } });
+export async function decideAtGateway(
+  server: TestServer,
+  payment: { id: string },
+  outcome: 'approve' | 'refuse',
+  { callback = true } = {},
+) {
+  await server.app.inject({
+    method: 'POST',
+    url: `/dev/gateway/${payment.id}`,
+    body: { outcome, callback },
+  });
 }
 
 export function postBankReceipt(server: TestServer, bill: { id: string }, amountKrw: number) {
   const receivedAt = server.standIns.clock.now();
-  return postLedgerEntries(server.db, [{ billId: bill.id, kind: 'bankCounter', amountKrw, reference: 'R-1', receivedAt }]);
+  return postLedgerEntries(server.db, [
+    { billId: bill.id, kind: 'bankCounter', amountKrw, reference: 'R-1', receivedAt },
+  ]);
 }
 
 export function advanceClock({ standIns: { clock } }: TestServer, minuteCount: number) {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addMinutes } from './calendar.ts';
 import { allocatePayment, checkPayment, getNextLateCheck } from './pay.ts';
@@ -7,7 +7,8 @@ const shareLists = fc
   .array(fc.record({ amountKrw: fc.integer({ min: 1, max: 500_000 }), owedKrw: fc.nat(500_000) }))
   .map((shares) => shares.map((share, index) => ({ ...share, billId: `b-${index}` })));
 
-const sumAmounts = (items: { amountKrw: number }[]) => items.reduce((total, item) => total + item.amountKrw, 0);
+const sumAmounts = (items: { amountKrw: number }[]) =>
+  items.reduce((total, item) => total + item.amountKrw, 0);
 
 test('every won of a payment goes to a bill or to the excess', async () => {
   await fc.assert(
@@ -32,7 +33,9 @@ test.each([
   ['transfer', 199, false],
   ['transfer', 200, true],
 ] as const)('a %s payment of %i won meets the minimum: %s', (method, amountKrw, isAllowed) => {
-  expect(checkPayment([{ status: 'unpaid', owedKrw: amountKrw }], { method, amountKrw }).ok).toBe(isAllowed);
+  expect(checkPayment([{ status: 'unpaid', owedKrw: amountKrw }], { method, amountKrw }).ok).toBe(
+    isAllowed,
+  );
 });
 
 test('checks for a late approval stop after a day', () => {

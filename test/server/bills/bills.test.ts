@@ -9,11 +9,23 @@ test("a bill has the specification's fields and the amount owed", async ({ serve
   const { items } = await api('GET /customers/:no/bills', { params, query: { year: 2026 } });
 
   expect(items).toEqual([
-    { id: bill.id, customerNo: params.no, period: '2026-05', usageM3: 42.5, amountKrw: 38_120, owedKrw: 38_120, dueDate: '2026-06-25', status: 'unpaid', paidAt: null },
+    {
+      id: bill.id,
+      customerNo: params.no,
+      period: '2026-05',
+      usageM3: 42.5,
+      amountKrw: 38_120,
+      owedKrw: 38_120,
+      dueDate: '2026-06-25',
+      status: 'unpaid',
+      paidAt: null,
+    },
   ]);
 });
 
-test('a year lists only its own bills, newest first, and a month can hold two', async ({ server }) => {
+test('a year lists only its own bills, newest first, and a month can hold two', async ({
+  server,
+}) => {
   const { api, params, contract } = await createHousehold(server);
   for (const period of ['2024-12', '2025-01', '2025-12', '2025-12', '2026-01']) {
     await createBill(server, contract, { period });
@@ -40,7 +52,12 @@ test('a part payment leaves the rest owed', async ({ server }) => {
 
   await postBankReceipt(server, bill, 30_000);
 
-  expect(await fetchBill()).toMatchObject({ status: 'unpaid', owedKrw: 8120, paidAt: null, entries: [{ kind: 'bankCounter', amountKrw: 30_000 }] });
+  expect(await fetchBill()).toMatchObject({
+    status: 'unpaid',
+    owedKrw: 8120,
+    paidAt: null,
+    entries: [{ kind: 'bankCounter', amountKrw: 30_000 }],
+  });
 });
 
 test('an overpayment is credit', async ({ server }) => {
@@ -48,7 +65,10 @@ test('an overpayment is credit', async ({ server }) => {
 
   await postBankReceipt(server, bill, 40_000);
 
-  expect(await api('GET /customers/:no/balance', { params })).toMatchObject({ owedBills: [], creditKrw: 1880 });
+  expect(await api('GET /customers/:no/balance', { params })).toMatchObject({
+    owedBills: [],
+    creditKrw: 1880,
+  });
 });
 
 test('the balance includes unpaid bills of earlier years', async ({ server }) => {
@@ -64,8 +84,13 @@ test('the balance includes unpaid bills of earlier years', async ({ server }) =>
 test("a newcomer sees none of the previous tenant's bills", async ({ server }) => {
   const previousContract = await createContract(server, { endsOn: '2026-05-31' });
   const { id } = await createBill(server, previousContract);
-  const { api, params } = await createHousehold(server, { customerNo: previousContract.customerNo, startsOn: '2026-06-01' });
+  const { api, params } = await createHousehold(server, {
+    customerNo: previousContract.customerNo,
+    startsOn: '2026-06-01',
+  });
 
   expect(await api('GET /customers/:no/bills', { params, query: {} })).toEqual({ items: [] });
-  await expect(api('GET /bills/:id', { params: { id } })).rejects.toMatchObject({ code: 'notFound' });
+  await expect(api('GET /bills/:id', { params: { id } })).rejects.toMatchObject({
+    code: 'notFound',
+  });
 });

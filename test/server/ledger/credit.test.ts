@@ -1,5 +1,8 @@
 import { expect } from 'vitest';
-import { getContractCreditKrw, payOutCredit } from '../../../apps/server/src/features/ledger/credit.ts';
+import {
+  getContractCreditKrw,
+  payOutCredit,
+} from '../../../apps/server/src/features/ledger/credit.ts';
 import { createBill, createContract } from '../../support/factories.ts';
 import { postBankReceipt } from '../../support/payments.ts';
 import { test } from '../../support/server-test.ts';
@@ -14,7 +17,9 @@ async function createCredit(server: TestServer) {
   return {
     getCreditKrw: () => getContractCreditKrw(server.db, contract.id),
     payClaim: (reference: string, amountKrw: number) =>
-      server.db.transaction().execute((transaction) => payOutCredit(transaction, { ...payout, reference, amountKrw })),
+      server.db
+        .transaction()
+        .execute((transaction) => payOutCredit(transaction, { ...payout, reference, amountKrw })),
   };
 }
 
@@ -31,6 +36,8 @@ test('concurrent payouts cannot exceed the credit', async ({ server }) => {
 
   const results = await Promise.allSettled([payClaim('claim-1', 1500), payClaim('claim-2', 1500)]);
 
-  expect(results.filter((result) => result.status === 'rejected')).toMatchObject([{ reason: { problem: { code: 'creditExceeded' } } }]);
+  expect(results.filter((result) => result.status === 'rejected')).toMatchObject([
+    { reason: { problem: { code: 'creditExceeded' } } },
+  ]);
   expect(await getCreditKrw()).toBe(500);
 });

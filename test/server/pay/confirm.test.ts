@@ -13,7 +13,9 @@ async function createAuthorizedPayment(server: TestServer) {
   assert(session);
   const getResult = vi
     .spyOn(gateway, 'getResult')
-    .mockImplementation(async () => (session.result.status === 'authorized' ? { status: 'open' } : session.result));
+    .mockImplementation(async () =>
+      session.result.status === 'authorized' ? { status: 'open' } : session.result,
+    );
   const sendReturn = (gatewayTxId = session.transaction.gatewayTxId) =>
     server.app.inject(`/payments/${id}/return/app?gatewayTxId=${gatewayTxId}`);
   return { ...household, gateway, session, getResult, sendReturn };
@@ -104,7 +106,9 @@ test('a forged transaction ID does not block cancellation', async ({ server }) =
   expect(await cancelPayment()).toMatchObject({ status: 'cancelled' });
 });
 
-test('a payment cannot be cancelled while its confirm call may be in flight', async ({ server }) => {
+test('a payment cannot be cancelled while its confirm call may be in flight', async ({
+  server,
+}) => {
   const { gateway, sendReturn, cancelPayment } = await createAuthorizedPayment(server);
   vi.spyOn(gateway, 'confirmPayment').mockRejectedValueOnce(new Error('Timeout'));
   await sendReturn();

@@ -1,5 +1,10 @@
 import { expect } from 'vitest';
-import { createPendingPayment, decideAtGateway, listOpenIncidents, runWorkAfter } from '../../support/payments.ts';
+import {
+  createPendingPayment,
+  decideAtGateway,
+  listOpenIncidents,
+  runWorkAfter,
+} from '../../support/payments.ts';
 import { test } from '../../support/server-test.ts';
 
 test('a payment that is not approved fails after 30 minutes', async ({ server }) => {
@@ -30,7 +35,9 @@ test('an approval after expiry is found without a callback', async ({ server }) 
   expect(await fetchBill()).toMatchObject({ status: 'paid' });
 });
 
-test('an unreachable gateway leaves the payment pending and in front of staff', async ({ server }) => {
+test('an unreachable gateway leaves the payment pending and in front of staff', async ({
+  server,
+}) => {
   const { params, readStatus } = await createPendingPayment(server);
   server.standIns.paymentGateway.faultMode = 'failing';
 
@@ -38,7 +45,9 @@ test('an unreachable gateway leaves the payment pending and in front of staff', 
   await runWorkAfter(server, 1);
 
   expect(await readStatus()).toBe('pending');
-  expect(await listOpenIncidents(server)).toMatchObject([{ kind: 'gatewayUnreachable', customerNo: params.no }]);
+  expect(await listOpenIncidents(server)).toMatchObject([
+    { kind: 'gatewayUnreachable', customerNo: params.no },
+  ]);
 });
 
 test('the recheck completes once the gateway recovers', async ({ server }) => {

@@ -1,6 +1,11 @@
 import { assert, expect, vi } from 'vitest';
 import { createOfficeClient } from '../../support/factories.ts';
-import { createPendingPayment, decideAtGateway, listOpenIncidents, runWorkAfter } from '../../support/payments.ts';
+import {
+  createPendingPayment,
+  decideAtGateway,
+  listOpenIncidents,
+  runWorkAfter,
+} from '../../support/payments.ts';
 import { test } from '../../support/server-test.ts';
 import type { TestServer } from '../../support/test-server.ts';
 
@@ -23,7 +28,9 @@ test('matching records open no incident', async ({ server }) => {
   expect(await listOpenIncidents(server)).toEqual([]);
 });
 
-test('a charge that is made before midnight and settled after it opens no incident', async ({ server }) => {
+test('a charge that is made before midnight and settled after it opens no incident', async ({
+  server,
+}) => {
   server.setSeoulTime('2026-06-16T23:50');
   const { payment } = await createPendingPayment(server);
   await decideAtGateway(server, payment, 'approve', { callback: false });
@@ -50,7 +57,9 @@ test("a refund from the gateway's dashboard is reported", async ({ server }) => 
 
   await runWorkAfter(server, DAY_MINUTES);
 
-  expect(await listOpenIncidents(server)).toMatchObject([{ kind: 'refundMismatch', expectedKrw: 0, gatewayKrw: 38_120 }]);
+  expect(await listOpenIncidents(server)).toMatchObject([
+    { kind: 'refundMismatch', expectedKrw: 0, gatewayKrw: 38_120 },
+  ]);
 });
 
 test('a charge for an unknown order is reported', async ({ server }) => {
@@ -60,7 +69,9 @@ test('a charge for an unknown order is reported', async ({ server }) => {
 
   await server.runDueWork();
 
-  expect(await listOpenIncidents(server)).toMatchObject([{ kind: 'unknownCharge', orderId: 'order-1', gatewayKrw: 5000 }]);
+  expect(await listOpenIncidents(server)).toMatchObject([
+    { kind: 'unknownCharge', orderId: 'order-1', gatewayKrw: 5000 },
+  ]);
 });
 
 test('an approved payment that the gateway has no charge for is reported', async ({ server }) => {
@@ -72,7 +83,9 @@ test('an approved payment that the gateway has no charge for is reported', async
   expect(await listOpenIncidents(server)).toMatchObject([{ kind: 'missingCharge' }]);
 });
 
-test('the second staff member to resolve an incident is told of the conflict', async ({ server }) => {
+test('the second staff member to resolve an incident is told of the conflict', async ({
+  server,
+}) => {
   const { payment, gateway } = await createApprovedPayment(server);
   gateway.sessions.delete(payment.id);
   await runWorkAfter(server, DAY_MINUTES);
@@ -80,7 +93,10 @@ test('the second staff member to resolve an incident is told of the conflict', a
   assert(incident);
   const office = await createOfficeClient(server, 'billing');
   const resolveIncident = (note: string) =>
-    office('PATCH /office/payment-incidents/:id', { params: { id: incident.id }, body: { state: 'resolved', version: incident.version, note } });
+    office('PATCH /office/payment-incidents/:id', {
+      params: { id: incident.id },
+      body: { state: 'resolved', version: incident.version, note },
+    });
 
   expect(await resolveIncident('First')).toMatchObject({ state: 'resolved', note: 'First' });
   await expect(resolveIncident('Second')).rejects.toMatchObject({ code: 'versionConflict' });

@@ -1,5 +1,12 @@
 import { assert, expect, vi } from 'vitest';
-import { createPendingPayment, decideAtGateway, listOpenIncidents, postBankReceipt, runWorkAfter, startPayment } from '../../support/payments.ts';
+import {
+  createPendingPayment,
+  decideAtGateway,
+  listOpenIncidents,
+  postBankReceipt,
+  runWorkAfter,
+  startPayment,
+} from '../../support/payments.ts';
 import { test } from '../../support/server-test.ts';
 import type { TestServer } from '../../support/test-server.ts';
 
@@ -36,10 +43,15 @@ test('a late approval for a bill that was paid again is refunded in full', async
 test('the payer gets one text about a refund', async ({ server }) => {
   const { payment, user } = await createExcessPayment(server);
 
-  await Promise.all([decideAtGateway(server, payment, 'approve'), decideAtGateway(server, payment, 'approve')]);
+  await Promise.all([
+    decideAtGateway(server, payment, 'approve'),
+    decideAtGateway(server, payment, 'approve'),
+  ]);
   await runWorkAfter(server, 1);
 
-  const texts = server.inbox.filter(({ channel, text }) => channel === 'sms' && text.includes('환불'));
+  const texts = server.inbox.filter(
+    ({ channel, text }) => channel === 'sms' && text.includes('환불'),
+  );
   expect(texts).toMatchObject([{ to: user.phone, text: expect.stringContaining('10,000원') }]);
 });
 
@@ -72,8 +84,16 @@ test('a refund that the gateway refuses becomes credit', async ({ server }) => {
 test('a refund that is refused because it was made already adds no credit', async ({ server }) => {
   const { payment, gateway, session, fetchBill, fetchPayment } = await createExcessPayment(server);
   gateway.decidePayment(payment.id, 'approve');
-  await gateway.refundPayment({ ...session.transaction, amountKrw: 10_000, refundId: 'dashboard', reason: 'Manual' });
-  vi.spyOn(gateway, 'refundPayment').mockResolvedValue({ status: 'refused', reason: 'ALREADY_CANCELED' });
+  await gateway.refundPayment({
+    ...session.transaction,
+    amountKrw: 10_000,
+    refundId: 'dashboard',
+    reason: 'Manual',
+  });
+  vi.spyOn(gateway, 'refundPayment').mockResolvedValue({
+    status: 'refused',
+    reason: 'ALREADY_CANCELED',
+  });
 
   await fetchPayment();
 

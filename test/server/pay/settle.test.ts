@@ -1,6 +1,12 @@
 import { expect } from 'vitest';
 import { createBill, createHousehold } from '../../support/factories.ts';
-import { addHouseholdMember, createPendingPayment, decideAtGateway, runWorkAfter, startPayment } from '../../support/payments.ts';
+import {
+  addHouseholdMember,
+  createPendingPayment,
+  decideAtGateway,
+  runWorkAfter,
+  startPayment,
+} from '../../support/payments.ts';
 import { test } from '../../support/server-test.ts';
 
 test('an approval pays the bill and issues a receipt number', async ({ server }) => {
@@ -23,14 +29,19 @@ test('a refusal fails the payment and leaves the bill payable', async ({ server 
   expect(await startPayment(api, [bill])).toMatchObject({ status: 'pending' });
 });
 
-test.for(['approved', 'failed'])('a callback that says %s changes nothing unless the gateway agrees', async (status, { server }) => {
-  const { payment, readStatus, fetchBill } = await createPendingPayment(server);
+test.for(['approved', 'failed'])(
+  'a callback that says %s changes nothing unless the gateway agrees',
+  async (status, { server }) => {
+    const { payment, readStatus, fetchBill } = await createPendingPayment(server);
 
-  await server.api('POST /payments/callback', { body: { paymentId: payment.id, status, gatewayTxId: 'T123' } });
+    await server.api('POST /payments/callback', {
+      body: { paymentId: payment.id, status, gatewayTxId: 'T123' },
+    });
 
-  expect(await readStatus()).toBe('pending');
-  expect(await fetchBill()).toMatchObject({ status: 'unpaid' });
-});
+    expect(await readStatus()).toBe('pending');
+    expect(await fetchBill()).toMatchObject({ status: 'unpaid' });
+  },
+);
 
 test('a callback for an unknown order is ignored', async ({ server }) => {
   const body = { paymentId: 'p1', status: 'approved', gatewayTxId: 'T123' };
@@ -44,7 +55,9 @@ test('callbacks, returns and polls that arrive together make one receipt', async
 
   await Promise.all(
     Array.from({ length: 5 }).flatMap(() => [
-      server.api('POST /payments/callback', { body: { paymentId: payment.id, status: 'approved' } }),
+      server.api('POST /payments/callback', {
+        body: { paymentId: payment.id, status: 'approved' },
+      }),
       server.app.inject(`/payments/${payment.id}/return/app`),
       fetchPayment(),
     ]),
@@ -66,7 +79,11 @@ test('a late failure of an earlier payment does not reopen the bill', async ({ s
 
 test('money goes to the chosen bill, not to the oldest', async ({ server }) => {
   const { api, params, contract } = await createHousehold(server);
-  await createBill(server, contract, { period: '2026-01', amountKrw: 259_290, dueDate: '2026-02-25' });
+  await createBill(server, contract, {
+    period: '2026-01',
+    amountKrw: 259_290,
+    dueDate: '2026-02-25',
+  });
   const april = await createBill(server, contract, { period: '2026-04' });
 
   await decideAtGateway(server, await startPayment(api, [april]), 'approve');
@@ -77,12 +94,17 @@ test('money goes to the chosen bill, not to the oldest', async ({ server }) => {
   ]);
 });
 
-test('the return redirects to the payment screen of the phone or the browser app', async ({ server }) => {
+test('the return redirects to the payment screen of the phone or the browser app', async ({
+  server,
+}) => {
   const { payment } = await createPendingPayment(server);
-  const getLocation = async (client: string) => (await server.app.inject(`/payments/${payment.id}/return/${client}`)).headers.location;
+  const getLocation = async (client: string) =>
+    (await server.app.inject(`/payments/${payment.id}/return/${client}`)).headers.location;
 
   expect(await getLocation('app')).toBe(`citygas://payments/${payment.id}`);
-  expect(await getLocation('browser')).toBe(`${server.services.settings.appUrl}/payments/${payment.id}`);
+  expect(await getLocation('browser')).toBe(
+    `${server.services.settings.appUrl}/payments/${payment.id}`,
+  );
 });
 
 test('a poll during a gateway outage reports the payment as pending', async ({ server }) => {
@@ -120,5 +142,7 @@ test('only the payer can cancel', async ({ server }) => {
   const { contract, payment } = await createPendingPayment(server);
   const member = await addHouseholdMember(server, contract);
 
-  await expect(member.api('POST /payments/:id/cancel', { params: { id: payment.id } })).rejects.toMatchObject({ code: 'forbidden' });
+  await expect(
+    member.api('POST /payments/:id/cancel', { params: { id: payment.id } }),
+  ).rejects.toMatchObject({ code: 'forbidden' });
 });
