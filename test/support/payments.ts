@@ -35,7 +35,7 @@ export async function createPendingPayment(server: TestServer) {
     fetchPayment: () => household.api('GET /payments/:id', { params }),
     cancelPayment: () => household.api('POST /payments/:id/cancel', { params }),
     /** Unlike `fetchPayment`, this does not prompt the server to ask the gateway. */
-    async readStatus() {
+    readStatus: async () => {
       const { items } = await household.api('GET /customers/:no/payments', {
         params: household.params,
         query: {},
