@@ -15,6 +15,10 @@ export const readingTransitions: Transitions<ReadingState> = {
   rejected: [],
 };
 
+export function isReadingUndecided(state: ReadingState): boolean {
+  return readingTransitions[state].length > 0;
+}
+
 export const readingRejectionReasons = ['photoUnreadable', 'valueMismatch', 'wrongMeter'] as const;
 export type ReadingRejectionReason = (typeof readingRejectionReasons)[number];
 
