@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature.ts';
+import { addCentreRoutes } from './routes.ts';
 
-export const centresFeature: Feature = {};
+export const centresFeature: Feature = { routes: [addCentreRoutes] };
