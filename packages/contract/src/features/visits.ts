@@ -91,6 +91,10 @@ const visitDecision = z.discriminatedUnion('state', [
     handoverReading: z.int().min(0).max(MAX_HANDOVER_READING).optional().describe('For a move'),
     customerNo: customerNoInput.optional().describe('For a move-in'),
     payerName: createTextInput(MAX_NAME_LENGTH).optional().describe('For a move-in'),
+    shouldEndPrevious: z
+      .boolean()
+      .optional()
+      .describe("For a move-in: ends the previous tenant's contract if it is still open"),
   }),
 ]);
 export type VisitDecision = z.output<typeof visitDecision>;

@@ -26,7 +26,8 @@ export function addMovingRoutes(router: Router): void {
       type: 'moveOut',
       address: contract.address,
     }).catch(prefixErrorField('moveOut'));
-    const moveInId = moveIn && (await bookMoveIn(context, moveIn).catch(prefixErrorField('moveIn')));
+    const moveInId =
+      moveIn && (await bookMoveIn(context, moveIn).catch(prefixErrorField('moveIn')));
 
     const move = await db
       .insertInto('moves')

@@ -1,9 +1,9 @@
+import type { Visit } from '@city-gas/contract/features/visits';
 import { getSeoulInstant } from '@city-gas/rules/calendar';
 import { formatPhone } from '@city-gas/rules/format';
 import type { Language, Localized } from '@city-gas/rules/languages';
 import { visitSlotHours, visitTypeNames } from '@city-gas/rules/visits';
 import createCalendar, { ICalEventStatus } from 'ical-generator';
-import type { Visit } from '@city-gas/contract/features/visits';
 import type { FileResult, OperationContext } from '../../http/route-context.ts';
 import { formatTechnician } from './messages.ts';
 

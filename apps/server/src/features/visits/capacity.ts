@@ -67,7 +67,9 @@ export async function reserveSlot(
   await lockCentres(context.db, [region]);
   const verdict = checkSlotFree(await getDay(context, region, date), slot);
   if (verdict.ok) return;
-  throw new RequestError(verdict.reason, { field: verdict.reason === 'slotFull' ? 'slot' : 'date' });
+  throw new RequestError(verdict.reason, {
+    field: verdict.reason === 'slotFull' ? 'slot' : 'date',
+  });
 }
 
 /** A `capacity` of `null` restores the centre's default. Existing bookings are kept. */
