@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, getSeoulDate, getSeoulTime } from './calendar.ts';
 import { checkVisitChangeable, checkVisitDate, listBookableDates } from './visits-schedule.ts';
