@@ -11,13 +11,13 @@ const settledMove: MoveFacts = {
   isNewNumberLinked: true,
 };
 
-test('auto-debit is kept until the final bill is paid', () => {
-  const steps = listMoveSteps({ ...settledMove, hasAutoDebit: true, owedKrw: 12_000 });
+test('auto-debit continues until the move-out', () => {
+  const steps = listMoveSteps({ ...settledMove, hasAutoDebit: true, moveOutState: 'confirmed' });
 
   expect(steps).toContainEqual({ kind: 'autoDebit', status: 'waiting' });
 });
 
-test('the customer is asked to end auto-debit once the final bill is paid', () => {
+test('the customer is asked to end a mandate that remains after the move-out', () => {
   const steps = listMoveSteps({ ...settledMove, hasAutoDebit: true });
 
   expect(steps).toContainEqual({ kind: 'autoDebit', status: 'actionNeeded' });

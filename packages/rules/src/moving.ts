@@ -43,8 +43,8 @@ function getFinalBillStatus(facts: MoveFacts): MoveStepStatus {
 
 function getAutoDebitStatus(facts: MoveFacts): MoveStepStatus {
   if (!facts.hasAutoDebit) return 'done';
-  // The mandate may still have to pay the final bill.
-  return getFinalBillStatus(facts) === 'done' ? 'actionNeeded' : 'waiting';
+  // Completing the move-out ends the mandate, so one that remains was applied for afterwards.
+  return facts.moveOutState === 'done' ? 'actionNeeded' : 'waiting';
 }
 
 function getNewNumberStatus(facts: MoveFacts): MoveStepStatus {

@@ -12,8 +12,8 @@ const anyInstant = fc.date({
 const anyDayOffset = fc.integer({ min: -5, max: 40 });
 const seoulDateFormat = new Intl.DateTimeFormat('sv-SE', { timeZone: 'Asia/Seoul' });
 
-test('a date is bookable exactly when it is 1 to 30 Seoul days ahead', () => {
-  fc.assert(
+test('a date is bookable exactly when it is 1 to 30 Seoul days ahead', async () => {
+  await fc.assert(
     fc.property(anyInstant, anyDayOffset, (now, dayOffset) => {
       const date = seoulDateFormat.format(now.getTime() + dayOffset * 86_400_000);
 
@@ -23,8 +23,8 @@ test('a date is bookable exactly when it is 1 to 30 Seoul days ahead', () => {
   );
 });
 
-test('the calendar lists exactly the bookable dates', () => {
-  fc.assert(
+test('the calendar lists exactly the bookable dates', async () => {
+  await fc.assert(
     fc.property(anyInstant.map(getSeoulDate), anyDayOffset, (today, dayOffset) => {
       const date = addDays(today, dayOffset);
 
@@ -34,8 +34,8 @@ test('the calendar lists exactly the bookable dates', () => {
   );
 });
 
-test('a visit is changeable until 17:00 Seoul time on the day before', () => {
-  fc.assert(
+test('a visit is changeable until 17:00 Seoul time on the day before', async () => {
+  await fc.assert(
     fc.property(anyInstant, fc.integer({ min: -1, max: 3 }), (now, dayOffset) => {
       const date = addDays(getSeoulDate(now), dayOffset);
       const expected = dayOffset > 1 || (dayOffset === 1 && getSeoulTime(now) < '17:00');

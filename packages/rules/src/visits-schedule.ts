@@ -61,6 +61,11 @@ export function checkSlotFree(day: DayLoad, slot: VisitSlot): Verdict<'dayClosed
   return day.booked[slot] < day.capacity[slot] ? allowed : refuseWith('slotFull');
 }
 
+/** A slot becomes overbooked when staff close it or lower its capacity. */
+export function isSlotOverbooked(day: DayLoad, slot: VisitSlot): boolean {
+  return day.booked[slot] > day.capacity[slot];
+}
+
 /** Returns the first instant at which a customer can no longer change a visit on `date`. */
 export function getChangeCutoff(date: CalendarDate): Date {
   return getSeoulInstant(addDays(date, -1), CHANGE_CUTOFF_TIME);

@@ -67,6 +67,14 @@ export const visitSlotNames: Record<VisitSlot, Localized> = {
   pm: { ko: '오후', en: 'Afternoon' },
 };
 
+export const visitStateNames: Record<VisitState, Localized> = {
+  requested: { ko: '접수', en: 'Requested' },
+  confirmed: { ko: '확정', en: 'Confirmed' },
+  changed: { ko: '변경', en: 'Changed' },
+  done: { ko: '완료', en: 'Done' },
+  cancelled: { ko: '취소', en: 'Cancelled' },
+};
+
 /** `6월 25일 (화) 오전` or `Tue, Jun 25, morning`. */
 export function formatVisitTime({ date, slot }: VisitTime, language: Language): string {
   const separator = language === 'ko' ? ' ' : ', ';

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { createMandate } from '../../support/auto-debit.ts';
 import {
   createBill,
   createContract,
@@ -51,6 +52,36 @@ test('completing a move-out ends the contract on the day of the visit', async ({
   await decideVisit(server, visit, completion);
 
   expect((await api('GET /links')).items).toMatchObject([{ endsOn: TODAY }]);
+});
+
+test('completing a move-out ends auto-debit', async ({ server }) => {
+  const contract = await createContract(server);
+  await createMandate(server, contract);
+  const visit = await createVisit(server, {
+    ...confirmedToday,
+    type: 'moveOut',
+    contractId: contract.id,
+  });
+
+  await decideVisit(server, visit, completion);
+
+  expect(await server.db.selectFrom('autoDebits').select('state').execute()).toEqual([
+    { state: 'cancelled' },
+  ]);
+});
+
+test("completing a move-in ends the previous tenant's auto-debit", async ({ server }) => {
+  const contract = await createContract(server);
+  await createMandate(server, contract);
+
+  await completeMoveIn(server, await createUser(server), {
+    customerNo: contract.customerNo,
+    shouldEndPrevious: true,
+  });
+
+  expect(await server.db.selectFrom('autoDebits').select('state').execute()).toEqual([
+    { state: 'cancelled' },
+  ]);
 });
 
 test('a move cannot be completed without the handover reading', async ({ server }) => {

@@ -209,6 +209,12 @@ export const endpoints = {
     response: createListSchema(officeDay),
     isAudited: false,
   },
+  'GET /office/centres/:region/days/:date/visits': {
+    summary: "List every open visit of a centre's day, for the day sheet",
+    access: ['dispatch'],
+    params: dayParams,
+    response: createListSchema(officeVisit),
+  },
   'PUT /office/centres/:region/days/:date': {
     summary: "Set a day's capacity, and list the bookings in slots that now exceed it",
     access: ['dispatch'],

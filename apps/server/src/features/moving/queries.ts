@@ -1,4 +1,5 @@
 import type { Move } from '@city-gas/contract/features/moving';
+import { liveAutoDebitStates } from '@city-gas/rules/auto-debit';
 import { type BillBalance, getOwedKrw } from '@city-gas/rules/bills';
 import { isFinalBill, listMoveSteps } from '@city-gas/rules/moving';
 import type { Database } from '../../db/connection.ts';
@@ -23,7 +24,7 @@ async function hasAutoDebit(db: Database, contractId: number): Promise<boolean> 
     .selectFrom('autoDebits')
     .select('id')
     .where('contractId', '=', contractId)
-    .where('state', 'in', ['applied', 'active'])
+    .where('state', 'in', liveAutoDebitStates)
     .executeTakeFirst();
   return mandate !== undefined;
 }

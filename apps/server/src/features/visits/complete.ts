@@ -3,6 +3,7 @@ import { getNextInspectionDate } from '@city-gas/rules/visits';
 import { checkVisitCompletable } from '@city-gas/rules/visits-schedule';
 import { enforceVerdict, RequestError } from '../../http/request-error.ts';
 import type { OperationContext } from '../../http/route-context.ts';
+import { endMandate } from '../auto-debit/end-mandate.ts';
 import { endContract, openContract } from '../contracts/tenancy.ts';
 import { updateVisit } from './change.ts';
 import { linkNewTenant } from './link-new-tenant.ts';
@@ -14,6 +15,21 @@ function requireField<Field extends keyof Completion>(completion: Completion, fi
   const value = completion[field];
   if (value === undefined) throw new RequestError('required', { field });
   return value;
+}
+
+/** A tenant who left without a move-out visit may still have a mandate on the number. */
+async function endPreviousMandates(
+  context: OperationContext,
+  contract: { id: number; customerNo: string },
+) {
+  const previousContracts = await context.db
+    .selectFrom('contracts')
+    .select('id')
+    .where('customerNo', '=', contract.customerNo)
+    .where('id', '<>', contract.id)
+    .where('endsOn', '<=', context.today)
+    .execute();
+  for (const { id } of previousContracts) await endMandate(context, id);
 }
 
 async function completeMoveIn(context: OperationContext, visit: VisitRow, completion: Completion) {
@@ -31,6 +47,7 @@ async function completeMoveIn(context: OperationContext, visit: VisitRow, comple
     { shouldEndPrevious: completion.shouldEndPrevious },
   );
   await updateVisit(context.db, visit, { state: 'done', handoverReading, contractId: contract.id });
+  await endPreviousMandates(context, contract);
   if (visit.userId) await linkNewTenant(context, visit.userId, contract);
 }
 
@@ -48,7 +65,10 @@ export async function completeVisit(
   const handoverReading =
     visit.type === 'moveOut' ? requireField(completion, 'handoverReading') : null;
   await updateVisit(db, visit, { state: 'done', handoverReading });
-  if (visit.type === 'moveOut') await endContract(db, contractId, visit.date);
+  if (visit.type === 'moveOut') {
+    await endContract(db, contractId, visit.date);
+    await endMandate(context, contractId);
+  }
   if (visit.type === 'safetyCheck') {
     await db
       .updateTable('contracts')

@@ -1,4 +1,4 @@
-import type { OfficeDay, OfficeVisit } from '@city-gas/contract/features/visits';
+import type { OfficeVisit } from '@city-gas/contract/features/visits';
 import { addDays, type CalendarDate } from '@city-gas/rules/calendar';
 import type { Region } from '@city-gas/rules/regions';
 import { openVisitStates, unconfirmedVisitStates, type VisitState } from '@city-gas/rules/visits';
@@ -72,22 +72,18 @@ export async function getOfficeVisit(
   return convertOfficeVisit(row, today);
 }
 
-/** Lists the open visits in each slot of `day` that holds more bookings than its capacity. */
-export async function listOverbookedVisits(
+export async function listOpenVisitsOfDay(
   { db, today }: OperationContext,
-  region: Region,
-  day: OfficeDay,
+  { region, date }: { region: Region; date: CalendarDate },
 ): Promise<OfficeVisit[]> {
   const rows = await selectOfficeVisits(db)
     .where('visits.region', '=', region)
-    .where('visits.date', '=', day.date)
+    .where('visits.date', '=', date)
     .where('visits.state', 'in', openVisitStates)
     .orderBy('visits.slot')
-    .orderBy('visits.createdAt')
+    .orderBy('visits.address')
     .execute();
-  return rows
-    .filter(({ slot }) => day.booked[slot] > day.capacity[slot])
-    .map((row) => convertOfficeVisit(row, today));
+  return rows.map((row) => convertOfficeVisit(row, today));
 }
 
 export function listRecentTechnicians({ db, today }: OperationContext, region: Region) {

@@ -1,7 +1,11 @@
 import type { VisitDecision } from '@city-gas/contract/features/visits';
 import { checkDecision } from '@city-gas/rules/state-machine';
 import { visitTransitions } from '@city-gas/rules/visits';
-import { checkVisitDate, listBookableDates } from '@city-gas/rules/visits-schedule';
+import {
+  checkVisitDate,
+  isSlotOverbooked,
+  listBookableDates,
+} from '@city-gas/rules/visits-schedule';
 import { createNotFoundError, enforceVerdict } from '../../http/request-error.ts';
 import type { OperationContext } from '../../http/route-context.ts';
 import type { Router } from '../../http/router.ts';
@@ -11,7 +15,7 @@ import { completeVisit } from './complete.ts';
 import {
   getOfficeVisit,
   listOfficeVisits,
-  listOverbookedVisits,
+  listOpenVisitsOfDay,
   listRecentTechnicians,
 } from './office-queries.ts';
 import type { VisitRow } from './queries.ts';
@@ -65,9 +69,15 @@ export function addOfficeVisitRoutes(router: Router): void {
     return { items: await listDays(context, context.params.region, dates) };
   });
 
+  router.add('GET /office/centres/:region/days/:date/visits', async (context) => ({
+    items: await listOpenVisitsOfDay(context, context.params),
+  }));
+
   router.add('PUT /office/centres/:region/days/:date', async (context) => {
     const { params, body } = context;
     const day = await setDayCapacity(context, params, body.capacity);
-    return { day, affectedVisits: await listOverbookedVisits(context, params.region, day) };
+    const visits = await listOpenVisitsOfDay(context, params);
+    const affectedVisits = visits.filter(({ slot }) => isSlotOverbooked(day, slot));
+    return { day, affectedVisits };
   });
 }
