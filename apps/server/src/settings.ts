@@ -31,6 +31,7 @@ export const defaultLimits = {
   sessionDays: 90,
   codeLifetimeSeconds: 180,
   codeAttempts: 5,
+  codesPerDay: 50_000,
   linkAttemptsPerHour: 5,
   escalationSeconds: 120,
   reminderStartTime: '08:00',

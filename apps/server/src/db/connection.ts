@@ -23,6 +23,9 @@ export function connectDatabase(options: ConnectionOptions): { pool: pg.Pool; db
     connectionString: options.databaseUrl,
     max: options.poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Detects a database host that vanished without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types,
   });
   // A lost connection emits `error` on its client, and on the pool too if the client was idle.

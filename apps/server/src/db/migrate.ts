@@ -23,5 +23,10 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 /** Applies pending migrations in one transaction, under Kysely's advisory lock. */
 export async function migrateDatabase(db: Database): Promise<void> {
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  if (error instanceof Error && /previously executed migration .+ is missing/.test(error.message)) {
+    throw new Error('A newer release has migrated this database. Run that release.', {
+      cause: error,
+    });
+  }
   if (error) throw error;
 }

@@ -14,6 +14,8 @@ export interface GatewayOrder {
    * `gatewayTxId` after an authorization, or `outcome=aborted` when the page ends without one.
    */
   returnUrl: string;
+  /** The URL scheme, such as `citygas://`, with which a card app reopens the phone app. */
+  appScheme?: string;
 }
 
 export interface GatewayTransaction {

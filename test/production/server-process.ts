@@ -1,0 +1,45 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { text } from 'node:stream/consumers';
+
+const entryPath = path.resolve(import.meta.dirname, '../../apps/server/main.ts');
+
+export interface ProcessOptions {
+  role?: 'all' | 'server' | 'worker';
+  environment?: NodeJS.ProcessEnv;
+}
+
+/** Spawns the production entry. It inherits no variable, so it cannot reach a real provider. */
+export function spawnServerProcess({ role = 'all', environment = {} }: ProcessOptions) {
+  const child = spawn(process.execPath, [entryPath, role], {
+    env: { PGPASSWORD: process.env.PGPASSWORD, ...environment },
+  });
+  const exit = once(child, 'exit');
+  const errorOutput = text(child.stderr);
+  const logLines = createInterface({ input: child.stdout });
+
+  return {
+    /** Emits `line` for each JSON log line. */
+    logLines,
+    /** Resolves at the next log line with this `msg`. Rejects with standard error on exit. */
+    waitForLog: (message: string) =>
+      new Promise<void>((resolve, reject) => {
+        logLines.on('line', function checkLine(line) {
+          if (!line.includes(`"msg":"${message}"`)) return;
+          logLines.off('line', checkLine);
+          resolve();
+        });
+        void errorOutput.then((output) => reject(new Error(`The process exited: ${output}`)));
+      }),
+    /** Resolves with the exit code, which is `null` if the signal killed the process. */
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      await exit;
+      return child.exitCode;
+    },
+  };
+}
+
+export type ServerProcess = ReturnType<typeof spawnServerProcess>;

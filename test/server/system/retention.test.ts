@@ -1,0 +1,26 @@
+import { expect } from 'vitest';
+import { test } from '../../support/server-test.ts';
+
+test.for([
+  ['idempotencyKeys', '2026-06-18T09:55', 1],
+  ['idempotencyKeys', '2026-06-18T10:05', 0],
+  ['rateLimits', '2026-06-16T09:55', 1],
+  ['rateLimits', '2026-06-16T10:05', 0],
+] as const)(
+  '%s at %s holds %i rows of 2026-06-16T10:00',
+  async ([table, time, expected], { server }) => {
+    const { db } = server;
+    const now = server.standIns.clock.now();
+    const keyHash = Buffer.from('key');
+    await db
+      .insertInto('idempotencyKeys')
+      .values({ keyHash, resultEncrypted: Buffer.from('result'), createdAt: now })
+      .execute();
+    await db.insertInto('rateLimits').values({ keyHash, attemptCount: 1, resetsAt: now }).execute();
+
+    server.setSeoulTime(time);
+    await server.runDueWork();
+
+    expect(await db.selectFrom(table).select('keyHash').execute()).toHaveLength(expected);
+  },
+);
