@@ -96,13 +96,7 @@ export const endpoints = {
     ...adminRead,
     summary: 'List the published and scheduled notices',
     query: pageQuery,
-    response: createListSchema(notice),
-  },
-  'GET /office/notices/:id': {
-    ...adminRead,
-    summary: 'Get a published or scheduled notice',
-    params: idParams,
-    response: notice,
+    response: createListSchema(notice.extend({ isScheduled: z.boolean() })),
   },
   'POST /office/notices': {
     ...adminOnly,

@@ -8,8 +8,8 @@ import { getCodeLimits } from './limits.ts';
 
 type SendCodeContext = RouteContext<'POST /auth/verifications'>;
 
-export function consumeCodeBudgets({ db, now, request, body }: SendCodeContext) {
-  const limits = getCodeLimits(body.phone, request.ip, 50_000);
+export function consumeCodeBudgets({ services, db, now, request, body }: SendCodeContext) {
+  const limits = getCodeLimits(body.phone, request.ip, services.settings.limits.codesPerDay);
   return consumeRateLimits(db, limits, now);
 }
 

@@ -1,21 +1,5 @@
 import { getEarliestSchedulableDueDate, getInFlightDueDates } from '@city-gas/rules/auto-debit';
-import type { CalendarDate } from '@city-gas/rules/calendar';
-import { type RawBuilder, sql } from 'kysely';
 import type { OperationContext } from '../../http/route-context.ts';
-
-/**
- * Builds the SQL value of `is_debit_scheduled` for a new bill. `tableAlias` names a relation with the
- * columns `contract_id` and `due_date`. A corrected bill keeps its value, or a bounced debit would be
- * scheduled again.
- */
-export function buildDebitCondition(tableAlias: string, today: CalendarDate): RawBuilder<boolean> {
-  const bill = sql.table(tableAlias);
-  return sql`(
-    ${bill}.due_date >= ${sql.lit(getEarliestSchedulableDueDate(today))} and exists (
-      select from auto_debits
-      where auto_debits.contract_id = ${bill}.contract_id and auto_debits.state = 'active'
-    ))`;
-}
 
 /** Locks in ID order, as starting a payment does, so that the two can neither race nor deadlock. */
 async function lockUnpaidBills({ db }: OperationContext, contractId: number): Promise<void> {
@@ -37,7 +21,7 @@ export async function scheduleDebits(context: OperationContext, contractId: numb
     .set({ isDebitScheduled: true })
     .where('contractId', '=', contractId)
     .whereRef('paidKrw', '<', 'amountKrw')
-    .where(buildDebitCondition('bills', context.today))
+    .where('dueDate', '>=', getEarliestSchedulableDueDate(context.today))
     .where((eb) =>
       eb.not(
         eb.exists(

@@ -34,10 +34,14 @@ export function addNoticeRoutes(router: Router): void {
     getNotice(selectPublishedNotices(db, now), params.id),
   );
 
-  router.add('GET /office/notices', ({ db, query }) => listNotices(selectAllNotices(db), query));
-  router.add('GET /office/notices/:id', ({ db, params }) =>
-    getNotice(selectAllNotices(db), params.id),
-  );
+  router.add('GET /office/notices', async ({ db, now, query }) => {
+    const page = await listNotices(selectAllNotices(db), query);
+    const items = page.items.map((notice) => ({
+      ...notice,
+      isScheduled: new Date(notice.publishedAt) > now,
+    }));
+    return { ...page, items };
+  });
 
   router.add('POST /office/notices', async ({ db, now, body }) => {
     const row = await db

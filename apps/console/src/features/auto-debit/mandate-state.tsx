@@ -1,0 +1,71 @@
+import type { OfficeAutoDebit } from '@city-gas/contract/features/auto-debit';
+import {
+  autoDebitTransitions,
+  debitRejectionNames,
+  debitRejectionReasons,
+} from '@city-gas/rules/auto-debit';
+import { required, SelectInput } from 'react-admin';
+import { useLanguage, useMessages } from '../../i18n/messages.ts';
+import { DecisionButtons } from '../../ui/decision-buttons.tsx';
+import { SecondaryText } from '../../ui/fields.tsx';
+import { StateBadge } from '../../ui/state-badge.tsx';
+import { messages } from './messages.ts';
+
+const stateTones = {
+  applied: 'warning',
+  active: 'success',
+  rejected: 'danger',
+  cancelled: 'neutral',
+} as const;
+
+export function MandateState({ mandate }: { mandate: OfficeAutoDebit }) {
+  const t = useMessages(messages);
+  const language = useLanguage();
+  return (
+    <>
+      <StateBadge tone={stateTones[mandate.state]} label={t.states[mandate.state]} />
+      {mandate.rejectionReason && (
+        <SecondaryText>{debitRejectionNames[mandate.rejectionReason][language]}</SecondaryText>
+      )}
+    </>
+  );
+}
+
+export function MandateDecisions({ mandate }: { mandate: OfficeAutoDebit }) {
+  const t = useMessages(messages);
+  const language = useLanguage();
+  const reasonInput = (
+    <SelectInput
+      source="rejectionReason"
+      label={t.rejectionReason}
+      choices={debitRejectionReasons.map((id) => ({ id, name: debitRejectionNames[id][language] }))}
+      validate={required()}
+    />
+  );
+  return (
+    <DecisionButtons
+      endpoint="PATCH /office/auto-debits/:id"
+      item={mandate}
+      transitions={autoDebitTransitions}
+      decisions={{
+        active: { label: t.activate, successMessage: t.activated },
+        rejected: {
+          label: t.reject,
+          successMessage: t.rejected,
+          isDestructive: true,
+          dialog: {
+            title: t.rejectTitle,
+            inputs: reasonInput,
+            defaultValues: { rejectionReason: '' },
+          },
+        },
+        cancelled: {
+          label: t.cancel,
+          successMessage: t.cancelled,
+          isDestructive: true,
+          dialog: { title: t.cancelTitle, description: t.cancelDescription },
+        },
+      }}
+    />
+  );
+}
