@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '@city-gas/rules/contracts';
-import { MAX_NICKNAME_LENGTH } from '@city-gas/rules/links';
+import { linkReportStates, MAX_NICKNAME_LENGTH } from '@city-gas/rules/links';
 import { z } from 'zod';
 import type { EndpointTable, ErrorTable } from '../endpoint.ts';
 import {
@@ -9,12 +9,14 @@ import {
   customerNoInput,
   emptyResponse,
   householdParams,
+  idParams,
   instant,
   region,
+  version,
 } from '../fields.ts';
-import { createListSchema } from '../pagination.ts';
+import { createListSchema, pageQuery } from '../pagination.ts';
 
-const link = z.object({
+export const link = z.object({
   customerNo: z.string(),
   payerName: z.string(),
   address: z.string(),
@@ -22,11 +24,41 @@ const link = z.object({
   nickname: z.string().nullable(),
   isDefault: z.boolean(),
   endsOn: calendarDate.nullable(),
+  hasEnded: z.boolean(),
+  hasOwedBills: z.boolean(),
   linkedAt: instant,
 });
 export type Link = z.infer<typeof link>;
 
+const member = z.object({
+  id: z.uuid(),
+  name: z.string().describe('Masked, unless it is the caller'),
+  isSelf: z.boolean(),
+  isReported: z.boolean().describe('Always false for the caller'),
+  linkedAt: instant,
+  lastPaidAt: instant.nullable(),
+});
+export type Member = z.infer<typeof member>;
+
+const linkReportState = z.enum(linkReportStates);
+
+const linkReport = z.object({
+  id: z.uuid(),
+  customerNo: z.string(),
+  payerName: z.string(),
+  reportedName: z.string(),
+  reportedPhone: z.string().nullable(),
+  reporterName: z.string().nullable(),
+  reporterPhone: z.string().nullable(),
+  state: linkReportState,
+  version,
+  createdAt: instant,
+});
+
+const affectedCustomer = z.object({ customerNo: z.string() });
+
 export const errors = {
+  linkBlocked: { status: 403, title: 'Staff removed this link after a report by the household.' },
   linkMismatch: { status: 422, title: 'Customer number and name do not match.' },
   alreadyLinked: { status: 409, title: 'The customer number is already linked to this account.' },
   linkLimitReached: { status: 409, title: 'An account can link at most five customer numbers.' },
@@ -62,5 +94,36 @@ export const endpoints = {
     access: 'household',
     params: householdParams,
     response: emptyResponse,
+  },
+  'GET /customers/:no/members': {
+    summary: 'List who is linked to a number',
+    access: 'household',
+    params: householdParams,
+    response: createListSchema(member),
+  },
+  'POST /customers/:no/members/:id/report': {
+    summary: "Report a stranger's link to staff",
+    access: 'household',
+    params: householdParams.extend(idParams.shape),
+    response: emptyResponse,
+  },
+  'GET /office/link-reports': {
+    summary: 'List reported links, oldest first',
+    access: ['billing'],
+    query: pageQuery.extend({ state: linkReportState.default('received') }),
+    response: createListSchema(linkReport),
+  },
+  'PATCH /office/link-reports/:id': {
+    summary: 'Remove and block a reported link, or dismiss the report',
+    access: ['billing'],
+    params: idParams,
+    body: z.object({ state: linkReportState, version }),
+    response: affectedCustomer,
+  },
+  'DELETE /office/links/:id': {
+    summary: 'Remove a link',
+    access: ['billing'],
+    params: idParams,
+    response: affectedCustomer,
   },
 } satisfies EndpointTable;

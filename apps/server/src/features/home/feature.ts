@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature.ts';
+import { addHomeRoutes } from './routes.ts';
 
-export const homeFeature: Feature = {};
+export const homeFeature: Feature = { routes: [addHomeRoutes] };

@@ -1,5 +1,10 @@
 import type { Feature } from '../../feature.ts';
+import { addMemberRoutes } from './member-routes.ts';
 import { memberJoinedMessage } from './messages.ts';
+import { addLinkOfficeRoutes } from './office-routes.ts';
 import { addLinkRoutes } from './routes.ts';
 
-export const linksFeature: Feature = { routes: [addLinkRoutes], messages: [memberJoinedMessage] };
+export const linksFeature: Feature = {
+  routes: [addLinkRoutes, addMemberRoutes, addLinkOfficeRoutes],
+  messages: [memberJoinedMessage],
+};

@@ -37,5 +37,14 @@ export async function matchContract({
   );
   if (!contract) throw new RequestError('linkMismatch', { field: 'payerName' });
   await releaseRateLimits(db, limits);
+
+  const block = await db
+    .selectFrom('linkReports')
+    .select('id')
+    .where('reportedUserId', '=', userId)
+    .where('contractId', '=', contract.id)
+    .where('state', '=', 'removed')
+    .executeTakeFirst();
+  if (block) throw new RequestError('linkBlocked');
   return contract;
 }

@@ -4,33 +4,35 @@ import { matchContract } from './match-contract.ts';
 import { getLink, listLinks } from './queries.ts';
 
 export function addLinkRoutes(router: Router): void {
-  router.add('GET /links', async ({ db, userId }) => ({ items: await listLinks(db, userId) }));
+  router.add('GET /links', async (context) => ({ items: await listLinks(context) }));
 
   router.add('POST /links', {
     prepare: matchContract,
     async handle(context, contract) {
       await linkContract(context, context.userId, contract);
-      return getLink(context.db, context.userId, contract.customerNo);
+      return getLink(context, contract.customerNo);
     },
   });
 
-  router.add('PATCH /links/:no', async ({ db, userId, params, body }) => {
+  router.add('PATCH /links/:no', async (context) => {
+    const { db, userId, params, body } = context;
     await db
       .updateTable('links')
       .set({ nickname: body.nickname })
       .where('userId', '=', userId)
       .where('customerNo', '=', params.no)
       .execute();
-    return getLink(db, userId, params.no);
+    return getLink(context, params.no);
   });
 
-  router.add('PUT /links/:no/default', async ({ db, userId, params }) => {
+  router.add('PUT /links/:no/default', async (context) => {
+    const { db, userId, params } = context;
     await db
       .updateTable('users')
       .set({ defaultCustomerNo: params.no })
       .where('id', '=', userId)
       .execute();
-    return getLink(db, userId, params.no);
+    return getLink(context, params.no);
   });
 
   router.add('DELETE /links/:no', async ({ db, userId, params }) => {

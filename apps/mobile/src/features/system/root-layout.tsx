@@ -1,0 +1,44 @@
+import { useIsRestoring } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLanguagePreference } from '../../i18n/language';
+import { useSession } from '../../session';
+import { ConfirmationSheet } from '../../ui/confirmation';
+import { layout } from '../../ui/layout';
+import { sizes, useColors } from '../../ui/theme';
+import { ToastProvider } from '../../ui/toast';
+
+/** Whether the session, the language and the cached responses have been read from the device. */
+function useIsDeviceStateLoaded(): boolean {
+  const isRestoringCache = useIsRestoring();
+  const [areStoresLoaded, setAreStoresLoaded] = useState(false);
+  useEffect(() => {
+    async function loadStores() {
+      await useSession.persist.rehydrate();
+      await useLanguagePreference.persist.rehydrate();
+      setAreStoresLoaded(true);
+    }
+    void loadStores();
+  }, []);
+  return areStoresLoaded && !isRestoringCache;
+}
+
+export function RootLayout() {
+  const colors = useColors();
+  const isLoaded = useIsDeviceStateLoaded();
+  return (
+    <ToastProvider>
+      <View style={[layout.fill, { backgroundColor: colors.surface }]}>
+        <View style={styles.column}>
+          {isLoaded && <Stack screenOptions={{ headerShown: false }} />}
+        </View>
+      </View>
+      <ConfirmationSheet />
+    </ToastProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: sizes.maxScreenWidth, alignSelf: 'center' },
+});

@@ -1,0 +1,16 @@
+import { Redirect, Stack, usePathname } from 'expo-router';
+import { useState } from 'react';
+import { useIsSignedIn } from '../../session';
+
+/** Sends a signed-out visitor to Sign in, whose `next` parameter is the screen that they asked for. */
+export function SignedInLayout() {
+  const isSignedIn = useIsSignedIn();
+  const pathname = usePathname();
+  const [requestedPath] = useState(isSignedIn ? '/' : pathname);
+  if (isSignedIn) return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <Redirect
+      href={{ pathname: '/sign-in', params: requestedPath === '/' ? {} : { next: requestedPath } }}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { usePreventRemove } from 'expo-router';
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object, type Schema } from 'yup';
+import { describeError } from '../api/errors';
+import type { SubmittedForm } from '../api/use-submit';
+import { askConfirmation } from '../ui/confirmation';
+
+export type AppForm<Values extends FieldValues> = UseFormReturn<Values> & SubmittedForm;
+
+interface FormOptions<Values extends FieldValues> {
+  defaultValues: Values;
+  /** Built with the functions of `schemas.ts`. */
+  schemas: { [Name in keyof NoInfer<Values>]?: Schema };
+  /** Set it to `false` for a form that is quick to retype, such as Sign in. */
+  confirmsDiscard?: boolean;
+}
+
+/** The one way to hold a form's values. Leaving the screen with unsaved changes asks first. */
+export function useAppForm<Values extends FieldValues>({
+  defaultValues,
+  schemas,
+  confirmsDiscard = true,
+}: FormOptions<Values>): AppForm<Values> {
+  const { t } = useTranslation();
+  const form = useForm<Values>({
+    defaultValues: defaultValues as DefaultValues<Values>,
+    resolver: yupResolver(object(schemas as Record<string, Schema>), undefined, {
+      raw: true,
+    }) as Resolver<Values>,
+  });
+
+  const { isDirty } = form.formState;
+  const allowRemoval = usePreventRemove(confirmsDiscard && isDirty, async ({ repeat }) => {
+    const question = {
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+    };
+    if (!(await askConfirmation(question))) return;
+    form.reset();
+    repeat();
+  });
+
+  return {
+    ...form,
+    showFieldError(error) {
+      if (!error.field || !(error.field in defaultValues)) return false;
+      form.setError(
+        error.field as Path<Values>,
+        { type: error.code, message: describeError(error) },
+        { shouldFocus: true },
+      );
+      return true;
+    },
+    markSaved() {
+      form.reset(form.getValues());
+      allowRemoval();
+    },
+  };
+}

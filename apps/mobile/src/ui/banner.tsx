@@ -1,0 +1,51 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './icon';
+import { Column, layout } from './layout';
+import { Text } from './text';
+import { radius, spacing, useColors } from './theme';
+import { type Tone, tones } from './tones';
+import { useAnnouncement } from './use-announcement';
+
+interface BannerProps {
+  tone?: Tone;
+  icon?: LucideIcon;
+  title?: string;
+  message: string;
+  /** Buttons that act on the message. */
+  children?: ReactNode;
+}
+
+export function Banner({
+  tone = 'neutral',
+  icon = tones[tone].icon,
+  title,
+  message,
+  children,
+}: BannerProps) {
+  const colors = useColors();
+  const { color, tint } = tones[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : undefined);
+  return (
+    <Column
+      style={{ backgroundColor: colors[tint], padding: spacing.medium, borderRadius: radius.large }}
+    >
+      <View role={isAlert ? 'alert' : 'status'} style={layout.row}>
+        <Icon icon={icon} color={color} />
+        <View style={layout.fill}>
+          {title ? (
+            <Text color={color} isBold>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant={title ? 'caption' : 'body'} color={color}>
+            {message}
+          </Text>
+        </View>
+      </View>
+      {children}
+    </Column>
+  );
+}

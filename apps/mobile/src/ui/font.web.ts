@@ -1,0 +1,27 @@
+import { FontDisplay, loadAsync } from 'expo-font';
+import boldUri from '../../../../assets/fonts/Pretendard-Bold.subset.woff2';
+import regularUri from '../../../../assets/fonts/Pretendard-Regular.subset.woff2';
+
+loadAsync({
+  'Pretendard-Regular': { uri: regularUri, display: FontDisplay.SWAP },
+  'Pretendard-Bold': { uri: boldUri, display: FontDisplay.SWAP },
+}).catch((error: unknown) => console.warn('Pretendard did not load; using the system font', error));
+
+export function getFontStyle(isBold: boolean) {
+  return {
+    fontFamily: `${isBold ? 'Pretendard-Bold' : 'Pretendard-Regular'}, sans-serif`,
+    wordBreak: 'keep-all',
+    overflowWrap: 'anywhere',
+  };
+}
+
+const DEFAULT_ROOT_FONT_SIZE = 16;
+const fontScale =
+  parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_ROOT_FONT_SIZE;
+
+/** The browser's font size setting, where 1 is the default size. */
+export function useFontScale(): number {
+  return fontScale;
+}
+
+export const isTextScaledByPlatform = false;

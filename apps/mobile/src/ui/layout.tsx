@@ -1,0 +1,74 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { useFontScale } from './font';
+import { Text } from './text';
+import { radius, sizes, spacing, useColors } from './theme';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
+  /** Items at both ends of a line, which wrap when the text is large. */
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.medium,
+    rowGap: spacing.tiny,
+  },
+  control: {
+    minHeight: sizes.mainButton,
+    padding: spacing.medium,
+    borderWidth: 1.5,
+    borderRadius: radius.large,
+  },
+});
+
+export function Column({
+  gap = 'medium',
+  style,
+  ...props
+}: ViewProps & { gap?: keyof typeof spacing }) {
+  return <View {...props} style={[{ gap: spacing[gap] }, style]} />;
+}
+
+export function Section({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <Column gap="small" style={{ marginTop: spacing.small }}>
+      <Text variant="heading" headingLevel={2}>
+        {title}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+/** A tinted box that groups a summary. */
+export function Panel({ style, ...props }: ViewProps) {
+  const backgroundColor = useColors().surface;
+  return (
+    <Column
+      gap="small"
+      {...props}
+      style={[{ backgroundColor, padding: spacing.gutter, borderRadius: radius.large }, style]}
+    />
+  );
+}
+
+/** Whether the screen, measured in characters, is too narrow for text side by side. */
+export function useIsNarrow(): boolean {
+  const width = Math.min(useWindowDimensions().width, sizes.maxScreenWidth);
+  return width / useFontScale() < 290;
+}
+
+/** Equal columns, which collapse to one when the text is large. */
+export function Grid({ columnCount, children, ...props }: ViewProps & { columnCount: number }) {
+  const width = `${100 / (useIsNarrow() ? 1 : columnCount)}%` as const;
+  return (
+    <View {...props} style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.tiny }}>
+      {Children.map(children, (child) =>
+        child ? <View style={{ width, padding: spacing.tiny }}>{child}</View> : null,
+      )}
+    </View>
+  );
+}

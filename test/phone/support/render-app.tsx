@@ -1,0 +1,63 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, configure, render, screen } from '@testing-library/react-native';
+import axios, { AxiosError } from 'axios';
+import { router } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import * as SecureStore from 'expo-secure-store';
+import { queryClient } from '../../../apps/mobile/src/api/query-client';
+import { RootLayout } from '../../../apps/mobile/src/features/system/root-layout';
+import { Root } from '../../../apps/mobile/src/root';
+import { Screen } from '../../../apps/mobile/src/ui/screen';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+export const sampleLink = {
+  customerNo: '0012345678',
+  payerName: '홍길동',
+  address: '전남광주통합특별시 서구 온누리로 12',
+  region: 'gwangju',
+  nickname: null,
+  isDefault: true,
+  endsOn: null,
+  hasEnded: false,
+  hasOwedBills: false,
+  linkedAt: '2026-01-01T00:00:00.000Z',
+};
+
+/**
+ * Renders the app with the given `routes` and opens `path`. `responses` maps `GET /links` and the like
+ * to a body, or to a function of the request body; any other request fails as a network error.
+ * Returns the list of requests that the app has sent.
+ */
+export async function renderApp({ routes, path, responses = {}, services = {}, token = null }) {
+  const requests = [];
+  axios.defaults.adapter = async (config) => {
+    const key = `${config.method.toUpperCase()} ${config.url}`;
+    const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
+    requests.push({ key, body, headers: config.headers });
+    const response = { 'GET /links': { items: [sampleLink] }, ...responses }[key];
+    if (!response) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+    return {
+      status: 200,
+      headers: {},
+      config,
+      data: typeof response === 'function' ? await response(body) : response,
+    };
+  };
+  queryClient.clear();
+  await SecureStore.setItemAsync('session', JSON.stringify({ state: { token }, version: 0 }));
+
+  const context = getMockContext({
+    _layout: RootLayout,
+    index: () => <Screen title="Start" />,
+    ...routes,
+  });
+  await render(<Root services={{ serverUrl: 'http://127.0.0.1', ...services }} routes={context} />);
+  await screen.findAllByRole('heading');
+  if (path) await act(() => router.push(path));
+  return requests;
+}
+
+export async function setAirplaneMode(isOn) {
+  await act(() => NetInfo.addEventListener.mock.lastCall[0]({ isConnected: !isOn }));
+}
