@@ -4,12 +4,11 @@ import {
   type DefaultValues,
   type FieldValues,
   type Path,
-  type Resolver,
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { object, type Schema } from 'yup';
+import { type AnyObjectSchema, object, type Schema } from 'yup';
 import { describeError } from '../api/errors';
 import type { SubmittedForm } from '../api/use-submit';
 import { askConfirmation } from '../ui/confirmation';
@@ -33,9 +32,9 @@ export function useAppForm<Values extends FieldValues>({
   const { t } = useTranslation();
   const form = useForm<Values>({
     defaultValues: defaultValues as DefaultValues<Values>,
-    resolver: yupResolver(object(schemas as Record<string, Schema>), undefined, {
+    resolver: yupResolver(object(schemas as Record<string, Schema>) as AnyObjectSchema, undefined, {
       raw: true,
-    }) as Resolver<Values>,
+    }),
   });
 
   const { isDirty } = form.formState;

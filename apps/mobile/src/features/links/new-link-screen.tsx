@@ -61,7 +61,7 @@ export function NewLinkScreen() {
         name="payerName"
         label={t('payerName')}
         hint={t('form.payerNameHint')}
-        onSubmitEditing={submitForm}
+        onSubmitEditing={() => submitForm()}
       />
     </Screen>
   );
