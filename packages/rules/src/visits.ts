@@ -81,6 +81,12 @@ export function formatVisitTime({ date, slot }: VisitTime, language: Language): 
   return formatDate(date, language) + separator + visitSlotNames[slot][language].toLowerCase();
 }
 
+/** `09:00–12:00`. */
+export function formatSlotHours(slot: VisitSlot): string {
+  const { start, end } = visitSlotHours[slot];
+  return `${start}–${end}`;
+}
+
 export function isVisitOpen(state: VisitState): boolean {
   return openVisitStates.includes(state);
 }

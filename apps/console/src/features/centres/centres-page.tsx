@@ -1,9 +1,10 @@
 import type { OfficeCentre } from '@city-gas/contract/features/centres';
+import { weekdayNames } from '@city-gas/rules/centres';
 import { formatPhone } from '@city-gas/rules/format';
 import { type Region, regions } from '@city-gas/rules/regions';
 import { CheckboxGroupInput, required, TextInput } from 'react-admin';
 import { useApiQuery } from '../../api/hooks.ts';
-import { useMessages } from '../../i18n/messages.ts';
+import { useLanguage, useMessages } from '../../i18n/messages.ts';
 import { PhoneLink } from '../../ui/fields.tsx';
 import { FormDialogButton } from '../../ui/form-dialog.tsx';
 import { type Column, ItemTable } from '../../ui/item-table.tsx';
@@ -30,6 +31,7 @@ const newCentre = {
 function EditCentreButton({ region, centre }: Area) {
   const t = useMessages(messages);
   const format = useFormat();
+  const weekdays = weekdayNames[useLanguage()];
   return (
     <FormDialogButton
       endpoint="PUT /office/centres/:id"
@@ -49,7 +51,7 @@ function EditCentreButton({ region, centre }: Area) {
       <CheckboxGroupInput
         source="closedWeekdays"
         label={t.closedWeekdays}
-        choices={t.weekdays.map((name, id) => ({ id, name }))}
+        choices={weekdays.map((name, id) => ({ id, name }))}
       />
     </FormDialogButton>
   );
@@ -58,6 +60,7 @@ function EditCentreButton({ region, centre }: Area) {
 export function CentresPage() {
   const t = useMessages(messages);
   const format = useFormat();
+  const weekdays = weekdayNames[useLanguage()];
   const query = useApiQuery('GET /office/centres', {});
   const columns: Column<Area>[] = [
     { label: t.area, render: ({ region }) => <b>{format.region(region)}</b> },
@@ -74,7 +77,7 @@ export function CentresPage() {
     {
       label: t.closedWeekdays,
       render: ({ centre }) =>
-        t.weekdays.filter((_, weekday) => centre?.closedWeekdays.includes(weekday)).join(', ') ||
+        weekdays.filter((_, weekday) => centre?.closedWeekdays.includes(weekday)).join(', ') ||
         null,
     },
     { label: t.actions, align: 'right', render: (area) => <EditCentreButton {...area} /> },
