@@ -59,3 +59,10 @@ export async function decideVisit(
   const office = await createOfficeClient(server, 'dispatch');
   return office('PATCH /office/visits/:id', { params: { id }, body });
 }
+
+/** Confirms and completes a requested move-out, or a move-in to the number 0012345678. */
+export async function completeMoveVisit(server: TestServer, visit: { id: string }) {
+  const { version } = await decideVisit(server, visit, { state: 'confirmed', version: 1 });
+  const handover = { handoverReading: 1339, customerNo: '0012345678', payerName: '홍길동' };
+  await decideVisit(server, visit, { state: 'done', version, ...handover });
+}

@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { createBill, createHousehold, createLink, createUser } from '../../support/factories.ts';
 import { test } from '../../support/server-test.ts';
 import type { TestServer } from '../../support/test-server.ts';
-import { createCentre, decideVisit, VISIT_DATE } from '../../support/visits.ts';
+import { completeMoveVisit, createCentre, VISIT_DATE } from '../../support/visits.ts';
 
 const body = {
   moveOut: { date: VISIT_DATE, slot: 'am' },
@@ -22,14 +22,7 @@ async function createCompletedMove(server: TestServer) {
   await household.api('POST /customers/:no/moves', { params: household.params, body });
   server.setSeoulTime(`${VISIT_DATE}T18:00`);
   for (const visit of (await household.api('GET /visits')).items) {
-    await decideVisit(server, visit, { state: 'confirmed', version: 1 });
-    await decideVisit(server, visit, {
-      state: 'done',
-      version: 2,
-      handoverReading: 1339,
-      customerNo: '0012345678',
-      payerName: '홍길동',
-    });
+    await completeMoveVisit(server, visit);
   }
   return household;
 }
