@@ -1,5 +1,28 @@
-import type { Feature } from '../../feature.ts';
+import type { Feature, Sweep } from '../../feature.ts';
+import { billDueSoonReminder, billIssuedReminder, billOverdueReminder } from './bill-reminders.ts';
 import { addDeviceRoutes } from './device-routes.ts';
+import { inspectionReminder } from './inspection-reminder.ts';
 import { addPreferenceRoutes } from './preference-routes.ts';
+import { windowClosingReminder, windowOpenedReminder } from './reading-reminders.ts';
+import { scheduleReminder } from './reminder.ts';
 
-export const remindersFeature: Feature = { routes: [addPreferenceRoutes, addDeviceRoutes] };
+const reminders = [
+  billIssuedReminder,
+  billDueSoonReminder,
+  billOverdueReminder,
+  windowOpenedReminder,
+  windowClosingReminder,
+  inspectionReminder,
+];
+
+const hourlySweeps = reminders.map((reminder): Sweep => ({
+  name: `schedule-${reminder.type}`,
+  interval: 'hour',
+  run: (context) => scheduleReminder(context, reminder),
+}));
+
+export const remindersFeature: Feature = {
+  routes: [addPreferenceRoutes, addDeviceRoutes],
+  sweeps: hourlySweeps,
+  messages: reminders,
+};
