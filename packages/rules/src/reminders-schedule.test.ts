@@ -14,21 +14,21 @@ function listStages(date: string, dueDate: string) {
     .map(([type]) => type);
 }
 
-test('an unpaid bill is at exactly one stage', () => {
+test('an unpaid bill is at exactly one stage', async () => {
   const property = fc.property(today, daysUntilDue, (date, dayCount) => {
     expect(listStages(date, addDays(date, dayCount))).toHaveLength(1);
   });
-  fc.assert(property, { seed: 1, numRuns: 1000 });
+  await fc.assert(property, { seed: 1, numRuns: 1000 });
 });
 
-test('a reminder calls a bill overdue exactly when its status is overdue', () => {
+test('a reminder calls a bill overdue exactly when its status is overdue', async () => {
   const property = fc.property(today, daysUntilDue, (date, dayCount) => {
     const dueDate = addDays(date, dayCount);
     const bill = { amountKrw: 1000, paidKrw: 0, dueDate, isDebitScheduled: false };
     const status = getBillStatus(bill, getOverdueCutoff(date, holidays));
     expect(listStages(date, dueDate).includes('billOverdue')).toBe(status === 'overdue');
   });
-  fc.assert(property, { seed: 1, numRuns: 1000 });
+  await fc.assert(property, { seed: 1, numRuns: 1000 });
 });
 
 test('a one-day reading window is announced as opened', () => {

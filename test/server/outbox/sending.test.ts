@@ -117,3 +117,12 @@ test('a message is deleted after 90 days', async ({ server }) => {
 
   expect(await listMessageRows(server)).toEqual([]);
 });
+
+test("deleting a user deletes the user's messages", async ({ server }) => {
+  await createHouseholdWithDueBill(server);
+  await server.runDueWork();
+
+  await server.db.deleteFrom('users').execute();
+
+  expect(await listMessageRows(server)).toEqual([]);
+});

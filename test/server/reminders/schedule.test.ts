@@ -1,8 +1,9 @@
 import { expect } from 'vitest';
-import { createBill, createHousehold } from '../../support/factories.ts';
+import { createBill, createHousehold, createLink, createUser } from '../../support/factories.ts';
 import { listMessageRows, runDueWorkAt } from '../../support/reminders.ts';
 import { test } from '../../support/server-test.ts';
 import type { TestServer } from '../../support/test-server.ts';
+import { createCentre, createVisit } from '../../support/visits.ts';
 
 const OPEN_WINDOW = { readingStartDay: 16, readingEndDay: 20 };
 
@@ -141,4 +142,46 @@ test('a safety check is announced 14 days before it is due', async ({ server }) 
   await runDueWorkAt(server, '2026-06-17T10:00', '2026-06-18T10:00');
 
   expect(server.inbox).toMatchObject([{ text: expect.stringContaining('7월 1일 (수)까지') }]);
+});
+
+test('a safety check that is already booked is not announced', async ({ server }) => {
+  await createCentre(server);
+  const { contract } = await createHousehold(server, { inspectionDueOn: '2026-06-25' });
+  await createVisit(server, { contractId: contract.id });
+
+  await server.runDueWork();
+
+  expect(await listScheduledTypes(server)).toEqual([]);
+});
+
+test('everyone linked is reminded on the day before a visit', async ({ server }) => {
+  await createCentre(server);
+  const { contract, user } = await createHousehold(server);
+  const member = await createUser(server);
+  await createLink(server, member, contract);
+  await createVisit(server, { contractId: contract.id, userId: user.id });
+
+  await runDueWorkAt(server, '2026-06-16T11:00', '2026-06-17T10:00', '2026-06-18T08:00');
+
+  expect(server.inbox.map((message) => message.to).toSorted()).toEqual([user.phone, member.phone]);
+});
+
+test('a move-in reminds the person who booked it', async ({ server }) => {
+  await createCentre(server);
+  const user = await createUser(server);
+  await createVisit(server, { type: 'moveIn', userId: user.id });
+
+  await runDueWorkAt(server, '2026-06-17T10:00');
+
+  expect(server.inbox).toMatchObject([{ to: user.phone }]);
+});
+
+test('a reminder that was held overnight does not call today "tomorrow"', async ({ server }) => {
+  await createCentre(server);
+  const { contract } = await createHousehold(server);
+  await createVisit(server, { contractId: contract.id });
+
+  await runDueWorkAt(server, '2026-06-17T22:00', '2026-06-18T08:00');
+
+  expect(server.inbox).toEqual([]);
 });

@@ -7,7 +7,8 @@ create table messages (
   type text collate "C" not null,
   ref_id text collate "C" not null,
   occurrence text collate "C" not null default '',
-  user_id uuid references users on delete cascade,
+  -- No foreign keys: a bulk run would look up and lock every recipient's row.
+  user_id uuid,
   contract_id bigint,
   phone text,
   language language_code,
@@ -26,6 +27,15 @@ create table messages (
   check ((user_id is null) <> (phone is null))
 ) with (fillfactor = 45);
 create index on messages using brin (created_at) with (autosummarize = on);
+
+create function delete_user_messages() returns trigger language plpgsql as $$
+begin
+  delete from messages where user_id = old.id;
+  return null;
+end $$;
+
+create trigger delete_messages after delete on users
+  for each row execute function delete_user_messages();
 
 create type message_lane as enum ('urgent', 'event', 'bulk');
 

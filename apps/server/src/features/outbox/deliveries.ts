@@ -46,7 +46,17 @@ export interface Batch {
 function selectMessages(db: Database, { type, messageIds }: Batch) {
   return db
     .selectFrom('messages')
-    .leftJoin('users', 'users.id', 'messages.userId')
+    // `limit` forces an index lookup. A plain join is planned as a scan of all users for each batch.
+    .leftJoinLateral(
+      (query) =>
+        query
+          .selectFrom('users')
+          .select(['phone', 'language'])
+          .whereRef('users.id', '=', 'messages.userId')
+          .limit(1)
+          .as('users'),
+      (join) => join.onTrue(),
+    )
     .select([
       'messages.id',
       'refId',
@@ -58,7 +68,7 @@ function selectMessages(db: Database, { type, messageIds }: Batch) {
       'smsStatus as sms',
       sql<boolean>`messages.user_id is null`.as('isUrgent'),
       sql<string | null>`coalesce(messages.phone, users.phone)`.as('phone'),
-      sql<Language>`coalesce(messages.language, users.language)`.as('language'),
+      sql<Language>`coalesce(messages.language, users.language, 'ko')`.as('language'),
       sql<string | null>`(
         select customer_no from links
         where user_id = messages.user_id and contract_id = messages.contract_id

@@ -29,25 +29,25 @@ export async function claimBatches(
   { lane, onLocked }: ClaimOptions,
   now: Date,
 ): Promise<Batch[]> {
-  const rows = await transaction
+  const dueRowIds = transaction
     .selectFrom('messageBatches')
-    .select([
-      'id',
-      sql<MessageType>`type`.as('type'),
-      sql<number[]>`to_json(message_ids)`.as('messageIds'),
-      sql<Ticket[]>`tickets`.as('tickets'),
-    ])
+    .select('id')
     .where('lane', '=', lane)
     .where('dueAt', '<=', now)
     .orderBy('dueAt')
     .orderBy('id')
     .limit(laneOptions[lane].rowLimit)
     .forUpdate()
-    .$if(onLocked === 'skip', (query) => query.skipLocked())
+    .$if(onLocked === 'skip', (query) => query.skipLocked());
+  const rows = await transaction
+    .deleteFrom('messageBatches')
+    .where(sql<boolean>`id = any(array${dueRowIds})`)
+    .returning([
+      sql<MessageType>`type`.as('type'),
+      sql<number[]>`to_json(message_ids)`.as('messageIds'),
+      sql<Ticket[]>`tickets`.as('tickets'),
+    ])
     .execute();
-  if (rows.length === 0) return [];
-  const rowIds = rows.map((row) => row.id);
-  await transaction.deleteFrom('messageBatches').where('id', 'in', rowIds).execute();
   return [...Map.groupBy(rows, (row) => row.type)].map(([type, group]) => ({
     type,
     messageIds: group.flatMap((row) => row.messageIds),

@@ -5,6 +5,7 @@ import { inspectionReminder } from './inspection-reminder.ts';
 import { addPreferenceRoutes } from './preference-routes.ts';
 import { windowClosingReminder, windowOpenedReminder } from './reading-reminders.ts';
 import { scheduleReminder } from './reminder.ts';
+import { visitReminder } from './visit-reminder.ts';
 
 const reminders = [
   billIssuedReminder,
@@ -13,6 +14,7 @@ const reminders = [
   windowOpenedReminder,
   windowClosingReminder,
   inspectionReminder,
+  visitReminder,
 ];
 
 const hourlySweeps = reminders.map((reminder): Sweep => ({
