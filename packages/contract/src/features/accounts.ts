@@ -79,11 +79,7 @@ export const endpoints = {
   'POST /auth/login': {
     summary: 'Sign in with an app account or a website account',
     access: 'public',
-    body: z.object({
-      loginId: loginIdInput,
-      password: passwordInput,
-      language: language.optional(),
-    }),
+    body: z.object({ loginId: loginIdInput, password: passwordInput }),
     response: session,
   },
   'POST /auth/logout': {

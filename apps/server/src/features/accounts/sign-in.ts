@@ -73,9 +73,5 @@ export async function signIn(context: SignInContext, identity: Identity) {
     identity.source === 'app'
       ? await lockAppUser(context, identity)
       : await upsertWebsiteUser(context, identity.account);
-  const { language } = context.body;
-  if (language) {
-    await context.db.updateTable('users').set({ language }).where('id', '=', id).execute();
-  }
   return createSession(context, id);
 }

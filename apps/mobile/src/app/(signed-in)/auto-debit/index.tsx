@@ -1,0 +1,1 @@
+export { AutoDebitScreen as default } from '../../../features/auto-debit/auto-debit-screen';

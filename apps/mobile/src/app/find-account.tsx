@@ -1,0 +1,1 @@
+export { FindAccountScreen as default } from '../features/accounts/find-account-screen';

@@ -1,0 +1,1 @@
+export { TermsListScreen as default } from '../../features/notices/terms-list-screen';

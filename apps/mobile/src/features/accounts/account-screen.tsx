@@ -1,0 +1,85 @@
+import { formatPhone } from '@city-gas/rules/format';
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../api/use-api-query';
+import { useSubmit } from '../../api/use-submit';
+import { SubmitButton } from '../../forms/submit-button';
+import { endSession } from '../../session';
+import { Button } from '../../ui/button';
+import { askConfirmation } from '../../ui/confirmation';
+import { Panel } from '../../ui/layout';
+import { QueryView } from '../../ui/query-view';
+import { DetailRow, List, ListRow } from '../../ui/rows';
+import { Screen } from '../../ui/screen';
+
+function SignOutButtons() {
+  const { t } = useTranslation('accounts');
+  const submission = useSubmit('POST /auth/logout', { onSuccess: endSession });
+
+  /** Wipes this device although the server could not revoke the token and unbind push. */
+  async function signOutLocally() {
+    const question = {
+      title: t('signOut.anyway'),
+      message: t('signOut.anywayMessage'),
+      confirmLabel: t('signOut.submit'),
+    };
+    if (await askConfirmation(question)) endSession();
+  }
+
+  return (
+    <>
+      <SubmitButton
+        variant="secondary"
+        icon={LogOut}
+        submission={submission}
+        label={t('signOut.submit')}
+        onPress={() => submission.submit({})}
+      />
+      {submission.error && (
+        <Button variant="link" label={t('signOut.anyway')} onPress={signOutLocally} />
+      )}
+    </>
+  );
+}
+
+export function AccountScreen() {
+  const { t } = useTranslation('accounts');
+  const query = useApiQuery('GET /me', {}, { isPersisted: true });
+  return (
+    <Screen title={t('title')} footer={<SignOutButtons />}>
+      <QueryView query={query}>
+        {(account) => (
+          <Panel>
+            <DetailRow label={t('name')} value={account.name} />
+            <DetailRow label={t(`loginIdOf.${account.source}`)} value={account.loginId} />
+            <DetailRow
+              label={t('phone')}
+              value={account.phone ? formatPhone(account.phone) : t('noPhone')}
+            />
+          </Panel>
+        )}
+      </QueryView>
+      <List>
+        <ListRow
+          icon={Smartphone}
+          title={t('changePhone.title')}
+          onPress={() => router.push('/account/phone')}
+        />
+        <ListRow
+          icon={KeyRound}
+          title={t('changePassword.title')}
+          onPress={() => router.push('/account/password')}
+        />
+        <ListRow
+          icon={UserRoundX}
+          title={t('deleteAccount')}
+          onPress={() => router.push('/delete-account')}
+        />
+      </List>
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { MAX_LOGIN_ID_LENGTH } from '@city-gas/rules/accounts';
+import { Redirect, router } from 'expo-router';
+import Globe from 'lucide-react-native/icons/globe';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSubmit } from '../../api/use-submit';
+import { buildSettings } from '../../build-settings';
+import { createTextSchema } from '../../forms/schemas';
+import { SubmitButton } from '../../forms/submit-button';
+import { TextField } from '../../forms/text-field';
+import { useAppForm } from '../../forms/use-app-form';
+import { chooseLanguage, useLanguage } from '../../i18n/language';
+import { startSession, useIsSignedIn } from '../../session';
+import { Button } from '../../ui/button';
+import { EmergencyCallButton } from '../../ui/call-button';
+import { FaceplateScreen } from '../../ui/faceplate-screen';
+import { Column, layout } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { GuestMenu } from './guest-menu';
+import { useNextPath } from './navigation';
+import { CurrentPasswordField, currentPasswordSchema } from './password-fields';
+
+function SignInFaceplate() {
+  const { t } = useTranslation('accounts');
+  const language = useLanguage();
+  return (
+    <Column>
+      <View style={layout.spread}>
+        <Text variant="title" headingLevel={1}>
+          {buildSettings.supplierName[language]}
+        </Text>
+        <Button
+          variant="link"
+          icon={Globe}
+          label={t('signIn.otherLanguage')}
+          onPress={() => chooseLanguage(language === 'ko' ? 'en' : 'ko')}
+        />
+      </View>
+      <EmergencyCallButton />
+    </Column>
+  );
+}
+
+export function SignInScreen() {
+  const { t } = useTranslation('accounts');
+  const isSignedIn = useIsSignedIn();
+  const next = useNextPath();
+  const form = useAppForm({
+    defaultValues: { loginId: '', password: '' },
+    schemas: { loginId: createTextSchema(MAX_LOGIN_ID_LENGTH), password: currentPasswordSchema },
+    confirmsDiscard: false,
+  });
+  const submission = useSubmit('POST /auth/login', {
+    form,
+    onSuccess: ({ token }) => startSession(token),
+  });
+  const submitForm = form.handleSubmit((body) => submission.submit({ body }));
+
+  if (isSignedIn) return <Redirect href={next ?? '/'} withAnchor />;
+  return (
+    <FaceplateScreen
+      title={t('signIn.title')}
+      faceplate={<SignInFaceplate />}
+      footer={
+        <SubmitButton submission={submission} label={t('signIn.title')} onPress={submitForm} />
+      }
+    >
+      <TextField
+        form={form}
+        name="loginId"
+        label={t('loginId')}
+        hint={t('signIn.websiteHint')}
+        autoComplete="username"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <Column gap="small">
+        <CurrentPasswordField
+          form={form}
+          name="password"
+          label={t('password')}
+          enterKeyHint="go"
+          onSubmitEditing={() => submitForm()}
+        />
+        <View style={layout.spread}>
+          <Button
+            variant="link"
+            label={t('recovery.title')}
+            onPress={() => router.push({ pathname: '/find-account', params: { next } })}
+          />
+          <Button
+            variant="link"
+            label={t('signUp.title')}
+            onPress={() => router.push('/sign-up')}
+          />
+        </View>
+      </Column>
+      <GuestMenu />
+    </FaceplateScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import { getSeoulDate } from '@city-gas/rules/calendar';
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { ArticleView } from './article-view';
+import { useNotice } from './queries';
+
+export function NoticeScreen() {
+  const { t } = useTranslation('notices');
+  const format = useFormat();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useNotice(id);
+  return (
+    <Screen title={t('title')}>
+      <QueryView query={query}>
+        {(notice) => (
+          <ArticleView
+            article={notice}
+            caption={format.fullDate(getSeoulDate(new Date(notice.publishedAt)))}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
