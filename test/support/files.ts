@@ -1,4 +1,5 @@
 import type { ApiClient } from '@city-gas/contract/client';
+import type { Locator } from '@playwright/test';
 import sharp from 'sharp';
 
 export const pdfContent = Buffer.from('%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\n%%EOF\n');
@@ -18,4 +19,14 @@ export function uploadFile(api: ApiClient, name: string, content: Buffer) {
 export async function uploadPhoto(api: ApiClient): Promise<string> {
   const file = await uploadFile(api, 'meter.jpg', await createImage().jpeg().toBuffer());
   return file.id;
+}
+
+/** Presses a button that opens the browser's file chooser, and picks `files` in it. */
+export async function chooseFiles(
+  button: Locator,
+  files: { name: string; mimeType: string; buffer: Buffer }[],
+) {
+  const chooser = button.page().waitForEvent('filechooser');
+  await button.click();
+  await (await chooser).setFiles(files);
 }

@@ -1,5 +1,76 @@
-const ko = { errors: {} };
+const ko = {
+  meterPhoto: '계량기 사진',
+  meterPhotoHint: '숫자가 또렷하게 보이도록 찍어 주세요.',
+  attachments: '첨부 파일 (선택)',
+  takePhoto: '사진 찍기',
+  retakePhoto: '다시 찍기',
+  pickPhoto: '앨범에서 고르기',
+  pickDocument: '파일 고르기',
+  waiting: '차례를 기다리는 중',
+  uploading: '올리는 중 {{percent}}%',
+  uploaded: '첨부됨',
+  remove: '{{name}} 빼기',
+  uploadAgain: '다시 올리기',
+  unfinished: '올리지 못한 파일이 있어요. 다시 올리거나 빼 주세요.',
+  tooLarge: '10MB가 넘는 파일은 첨부할 수 없어요.',
+  pickFailed: '파일을 열지 못했어요. 다른 파일을 골라 주세요.',
+  photosDenied:
+    '앨범의 사진을 첨부하려면 사진 권한이 필요해요. 설정에서 사진 접근을 허용해 주세요.',
+  camera: {
+    denied:
+      '계량기나 서류를 찍으려면 카메라 권한이 필요해요. 설정에서 허용하거나 앨범에서 사진을 골라 주세요.',
+    failed: '사진을 찍지 못했어요. 다시 찍거나 앨범에서 골라 주세요.',
+    meterGuide: '노란 틀 안에 계량기 숫자를 맞춰 주세요',
+    documentGuide: '서류 전체가 보이게 맞춰 주세요',
+    capture: '찍기',
+    torchOn: '손전등 켜기',
+    torchOff: '손전등 끄기',
+  },
+  errors: {
+    fileTypeUnsupported: '사진이나 PDF 파일만 첨부할 수 있어요.',
+    imageUnreadable: '열 수 없는 사진이에요. 다른 사진을 골라 주세요.',
+    imageTooLarge: '사진이 너무 커요. 다른 사진을 골라 주세요.',
+    fileUnavailable: '첨부한 지 오래된 파일이 있어요. 빼고 다시 첨부해 주세요.',
+    photoRequired: '계량기 사진을 첨부해 주세요.',
+    tooManyAttachments: '파일은 {{maxCount}}개까지 첨부할 수 있어요.',
+  },
+};
 
-const en: typeof ko = { errors: {} };
+const en: typeof ko = {
+  meterPhoto: 'Photo of the meter',
+  meterPhotoHint: 'Make sure the digits are clear.',
+  attachments: 'Attachments (optional)',
+  takePhoto: 'Take a photo',
+  retakePhoto: 'Take it again',
+  pickPhoto: 'Choose from gallery',
+  pickDocument: 'Choose a file',
+  waiting: 'Waiting',
+  uploading: 'Uploading {{percent}}%',
+  uploaded: 'Attached',
+  remove: 'Remove {{name}}',
+  uploadAgain: 'Upload again',
+  unfinished: 'A file was not uploaded. Upload it again or remove it.',
+  tooLarge: 'A file can be 10 MB at most.',
+  pickFailed: 'That file could not be opened. Choose another one.',
+  photosDenied: 'Photo access is needed to attach a photo from your gallery. Allow it in settings.',
+  camera: {
+    denied:
+      'Camera access is needed to photograph your meter or a document. Allow it in settings, or choose from the gallery.',
+    failed: 'The photo was not taken. Try again, or choose from the gallery.',
+    meterGuide: 'Fit the meter’s digits in the yellow frame',
+    documentGuide: 'Fit the whole document in view',
+    capture: 'Capture',
+    torchOn: 'Turn torch on',
+    torchOff: 'Turn torch off',
+  },
+  errors: {
+    fileTypeUnsupported: 'Only photos and PDF files can be attached.',
+    imageUnreadable: 'This photo cannot be opened. Choose another one.',
+    imageTooLarge: 'This photo is too large. Choose another one.',
+    fileUnavailable: 'A file was attached too long ago. Remove it and attach it again.',
+    photoRequired: 'Add a photo of the meter.',
+    tooManyAttachments: 'You can attach up to {{maxCount}} files.',
+  },
+};
 
 export const filesMessages = { ko, en };

@@ -1,0 +1,94 @@
+import type { Link } from '@city-gas/contract/features/links';
+import type { MeterStatus } from '@city-gas/contract/features/readings';
+import { readingRejectionTexts } from '@city-gas/rules/readings';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '../../forms/submit-button';
+import { TextField } from '../../forms/text-field';
+import { useLanguage } from '../../i18n/language';
+import { useFormat } from '../../i18n/use-format';
+import { Banner } from '../../ui/banner';
+import { Column } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { MeterPhotoField } from '../files/meter-photo-field';
+import { isUploading } from '../files/uploads';
+import { getLinkLabel } from '../links/link-label';
+import { HistoryLink } from './history-link';
+import { MeterPicture } from './meter-picture';
+import { PendingReviewBanner } from './pending-review-banner';
+import { PreviousReading } from './previous-reading';
+import { openMeterReview } from './review-draft';
+import { useReadingForm } from './use-reading-form';
+import { ValueFeedback } from './value-feedback';
+
+interface ReadingFormProps {
+  link: Link;
+  meter: MeterStatus;
+  onSent: () => void;
+}
+
+export function ReadingForm({ link, meter, onSent }: ReadingFormProps) {
+  const { t } = useTranslation('readings');
+  const language = useLanguage();
+  const format = useFormat();
+  const { form, baseline, needsPhoto, submission, submitForm } = useReadingForm(
+    link.customerNo,
+    meter,
+    onSent,
+  );
+  const [value, photos] = useWatch({ control: form.control, name: ['value', 'photos'] });
+  const rejectionReason = meter.reading?.rejectionReason;
+
+  function requestReview() {
+    openMeterReview({ value, photos });
+    form.reset();
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={getLinkLabel(link)}
+      footer={
+        <SubmitButton
+          submission={submission}
+          label={t('form.submit')}
+          isDisabled={isUploading(photos)}
+          onPress={submitForm}
+        />
+      }
+    >
+      {rejectionReason && (
+        <Banner
+          tone="danger"
+          title={t('form.rejected')}
+          message={readingRejectionTexts[rejectionReason][language]}
+        />
+      )}
+      <PendingReviewBanner customerNo={link.customerNo} />
+      <PreviousReading meter={meter} />
+      <MeterPicture />
+      <Column gap="small">
+        <TextField
+          form={form}
+          name="value"
+          label={t('value')}
+          hint={meter.window ? t('openUntil', { date: format.date(meter.window.end) }) : undefined}
+          inputMode="numeric"
+        />
+        <ValueFeedback
+          input={value}
+          baseline={baseline}
+          hasFieldError={Boolean(form.formState.errors.value)}
+          onCorrect={(corrected) => form.setValue('value', corrected, { shouldValidate: true })}
+          onRequestReview={requestReview}
+        />
+      </Column>
+      <MeterPhotoField
+        form={form}
+        name="photos"
+        hint={needsPhoto ? undefined : t('form.keepPhotoHint')}
+      />
+      <HistoryLink />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { formatUsage } from '@city-gas/rules/format';
+import { useTranslation } from 'react-i18next';
+import { Panel } from '../../ui/layout';
+import { DetailRow } from '../../ui/rows';
+import { spacing } from '../../ui/theme';
+
+/** The usage that the typed reading implies. */
+export function UsageLine({ usageM3 }: { usageM3: number }) {
+  const { t } = useTranslation('readings');
+  return (
+    <Panel aria-live="polite" style={{ padding: spacing.medium }}>
+      <DetailRow label={t('usage')} value={formatUsage(usageM3)} />
+    </Panel>
+  );
+}

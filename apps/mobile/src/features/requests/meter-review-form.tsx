@@ -1,0 +1,70 @@
+import type { Link } from '@city-gas/contract/features/links';
+import type { MeterStatus } from '@city-gas/contract/features/readings';
+import { parseReading } from '@city-gas/rules/readings-value';
+import { checkReviewValue, MAX_REQUEST_TEXT_LENGTH } from '@city-gas/rules/requests';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { createOptionalTextSchema, createRuleSchema } from '../../forms/schemas';
+import { SubmitButton } from '../../forms/submit-button';
+import { TextField } from '../../forms/text-field';
+import { useAppForm } from '../../forms/use-app-form';
+import { Screen } from '../../ui/screen';
+import { MeterPhotoField } from '../files/meter-photo-field';
+import { getFileIds, isUploading, requiredPhotoSchema } from '../files/uploads';
+import { PreviousReading } from '../readings/previous-reading';
+import { useReviewDraft } from '../readings/review-draft';
+import { useRequestSubmission } from './queries';
+
+export function MeterReviewForm({
+  link,
+  title,
+  meter,
+}: {
+  link: Link;
+  title: string;
+  meter: MeterStatus;
+}) {
+  const { t } = useTranslation(['requests', 'readings']);
+  const draft = useReviewDraft();
+  const form = useAppForm({
+    defaultValues: { readingValue: draft.value, attachments: draft.photos, body: '' },
+    schemas: {
+      readingValue: createRuleSchema((input: string) => {
+        const reading = parseReading(input);
+        return reading.ok
+          ? checkReviewValue(reading.value, meter.previous?.value ?? null)
+          : reading;
+      }),
+      attachments: requiredPhotoSchema,
+      body: createOptionalTextSchema(MAX_REQUEST_TEXT_LENGTH),
+    },
+  });
+  const uploads = useWatch({ control: form.control, name: 'attachments' });
+  const submission = useRequestSubmission(form);
+  const submitForm = form.handleSubmit((values) =>
+    submission.submit({
+      params: { no: link.customerNo },
+      body: { ...values, kind: 'meterReview', attachments: getFileIds(values.attachments) },
+    }),
+  );
+
+  return (
+    <Screen
+      title={title}
+      subtitle={t('meterReview.summary')}
+      footer={
+        <SubmitButton
+          submission={submission}
+          label={t('meterReview.submit')}
+          isDisabled={isUploading(uploads)}
+          onPress={submitForm}
+        />
+      }
+    >
+      <PreviousReading meter={meter} />
+      <TextField form={form} name="readingValue" label={t('readings:value')} inputMode="numeric" />
+      <MeterPhotoField form={form} name="attachments" />
+      <TextField form={form} name="body" label={t('meterReview.note')} multiline />
+    </Screen>
+  );
+}

@@ -1,0 +1,120 @@
+import type { Link } from '@city-gas/contract/features/links';
+import { type BankCode, bankCodes, bankNames, parseAccountNo } from '@city-gas/rules/banks';
+import { MAX_NAME_LENGTH } from '@city-gas/rules/contracts';
+import {
+  checkRefundClaim,
+  isRefundExplanationRequired,
+  MAX_REQUEST_TEXT_LENGTH,
+  parseRequestAmount,
+} from '@city-gas/rules/requests';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  createOptionalTextSchema,
+  createRuleSchema,
+  createTextSchema,
+  requiredChoiceSchema,
+} from '../../forms/schemas';
+import { SelectField } from '../../forms/select-field';
+import { SubmitButton } from '../../forms/submit-button';
+import { TextField } from '../../forms/text-field';
+import { useAppForm } from '../../forms/use-app-form';
+import { useLanguage } from '../../i18n/language';
+import { useFormat } from '../../i18n/use-format';
+import { Banner } from '../../ui/banner';
+import { Panel } from '../../ui/layout';
+import { DetailRow } from '../../ui/rows';
+import { Screen } from '../../ui/screen';
+import { AttachmentsField } from '../files/attachments-field';
+import { getFileIds, isUploading, optionalUploadsSchema, type Upload } from '../files/uploads';
+import { getLinkLabel } from '../links/link-label';
+import { useRequestSubmission } from './queries';
+
+export function RefundForm({
+  link,
+  title,
+  creditKrw,
+}: {
+  link: Link;
+  title: string;
+  creditKrw: number;
+}) {
+  const { t } = useTranslation('requests');
+  const language = useLanguage();
+  const format = useFormat();
+  const needsExplanation = isRefundExplanationRequired(creditKrw);
+  const createBodySchema = needsExplanation ? createTextSchema : createOptionalTextSchema;
+  const form = useAppForm({
+    defaultValues: {
+      amountKrw: creditKrw > 0 ? String(creditKrw) : '',
+      bank: null as BankCode | null,
+      accountNo: '',
+      holderName: link.payerName,
+      body: '',
+      attachments: [] as Upload[],
+    },
+    schemas: {
+      amountKrw: createRuleSchema((input: string) => {
+        const amount = parseRequestAmount(input);
+        return amount.ok ? checkRefundClaim(amount.value, creditKrw) : amount;
+      }),
+      bank: requiredChoiceSchema,
+      accountNo: createRuleSchema(parseAccountNo),
+      holderName: createTextSchema(MAX_NAME_LENGTH),
+      body: createBodySchema(MAX_REQUEST_TEXT_LENGTH),
+      attachments: optionalUploadsSchema,
+    },
+  });
+  const uploads = useWatch({ control: form.control, name: 'attachments' });
+  const submission = useRequestSubmission(form);
+  const submitForm = form.handleSubmit(({ bank, attachments, ...values }) => {
+    if (!bank) return;
+    submission.submit({
+      params: { no: link.customerNo },
+      body: { ...values, kind: 'refund', bank, attachments: getFileIds(attachments) },
+    });
+  });
+
+  return (
+    <Screen
+      title={title}
+      subtitle={getLinkLabel(link)}
+      footer={
+        <SubmitButton
+          submission={submission}
+          label={t('refund.submit')}
+          isDisabled={isUploading(uploads)}
+          onPress={submitForm}
+        />
+      }
+    >
+      {needsExplanation ? (
+        <Banner message={t('refund.noCredit')} />
+      ) : (
+        <Panel>
+          <DetailRow label={t('refund.credit')} value={format.won(creditKrw)} />
+        </Panel>
+      )}
+      <TextField form={form} name="amountKrw" label={t('refund.amount')} inputMode="numeric" />
+      <SelectField
+        form={form}
+        name="bank"
+        label={t('refund.bank')}
+        choices={bankCodes.map((code) => ({ value: code, label: bankNames[code][language] }))}
+      />
+      <TextField form={form} name="accountNo" label={t('refund.accountNo')} inputMode="numeric" />
+      <TextField form={form} name="holderName" label={t('refund.holderName')} />
+      <TextField
+        form={form}
+        name="body"
+        label={t(needsExplanation ? 'refund.explanation' : 'refund.note')}
+        multiline
+      />
+      <AttachmentsField
+        form={form}
+        name="attachments"
+        hint={`${t('refund.attachmentHint')} ${t('attachmentLimits')}`}
+      />
+    </Screen>
+  );
+}

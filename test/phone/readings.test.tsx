@@ -1,0 +1,123 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { Camera } from 'react-native-vision-camera';
+import { ReadingScreen } from '../../apps/mobile/src/features/readings/reading-screen';
+import { renderApp, sampleLink } from './support/render-app';
+
+const mockRequestPermission = jest.fn();
+const mockJpeg = new ArrayBuffer(1000);
+
+jest.mock('react-native-vision-camera', () => ({
+  Camera: jest.fn(() => null),
+  useCameraDevice: () => ({ hasTorch: true }),
+  usePhotoOutput: () => ({ capturePhotoToFile: async () => ({ filePath: '/cache/capture.jpg' }) }),
+  useCameraPermission: () => ({
+    hasPermission: false,
+    canRequestPermission: true,
+    requestPermission: mockRequestPermission,
+  }),
+}));
+
+jest.mock('expo-image-picker', () => ({
+  PermissionStatus: { DENIED: 'denied' },
+  launchImageLibraryAsync: jest.fn(),
+  getMediaLibraryPermissionsAsync: async () => ({ status: 'denied' }),
+}));
+
+jest.mock('expo-image-manipulator', () => {
+  const image = { saveAsync: async () => ({ uri: 'file:///cache/small.jpg' }), release: jest.fn() };
+  const context = { renderAsync: async () => image, release: jest.fn() };
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: jest.fn(() => context) } };
+});
+
+jest.mock('expo-file-system', () => ({
+  File: jest.fn(() => ({ arrayBuffer: async () => mockJpeg })),
+}));
+
+const getCameraProps = () => jest.mocked(Camera).mock.lastCall?.[0];
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+function renderReadingScreen() {
+  return renderApp({
+    routes: { readings: ReadingScreen },
+    path: '/readings',
+    token: 'token',
+    responses: {
+      [`GET /customers/${sampleLink.customerNo}/meter`]: {
+        meterNo: null,
+        window: { start: '2026-06-14', end: '2026-06-18' },
+        refusal: null,
+        previous: { value: 1339, readOn: '2026-05-18', source: 'billed' },
+        usualUsageM3: 20,
+        reading: null,
+      },
+      'POST /files': { id: 'photo-id' },
+    },
+  });
+}
+
+async function openViewfinder() {
+  mockRequestPermission.mockResolvedValue(true);
+  await pressButton('Take a photo');
+  await screen.findByText('Fit the meter’s digits in the yellow frame');
+  await act(() => getCameraProps()?.onStarted?.());
+}
+
+test('a denied camera permission is explained, with a way to settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings');
+  mockRequestPermission.mockResolvedValue(false);
+  await renderReadingScreen();
+
+  await pressButton('Take a photo');
+  await screen.findByText(/Camera access is needed/);
+  await pressButton('Open settings');
+
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test('denied photo access is explained, with a way to settings', async () => {
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockRejectedValue(new Error('Access denied'));
+  await renderReadingScreen();
+
+  await pressButton('Choose from gallery');
+
+  expect(await screen.findByText(/Photo access is needed/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
+test('the torch button turns the torch on', async () => {
+  await renderReadingScreen();
+  await openViewfinder();
+
+  await pressButton('Turn torch on');
+
+  expect(getCameraProps()?.torchMode).toBe('on');
+});
+
+test('a captured photo is compressed and uploaded as a raw body', async () => {
+  const manipulate = jest.spyOn(ImageManipulator, 'manipulate');
+  const requests = await renderReadingScreen();
+  await openViewfinder();
+
+  await pressButton('Capture');
+  await screen.findByText('Attached');
+
+  const upload = requests.find(({ key }) => key === 'POST /files');
+  expect(manipulate).toHaveBeenCalledWith('file:///cache/capture.jpg', expect.anything());
+  expect(upload?.body).toBe(mockJpeg);
+  expect(upload?.headers['Content-Type']).toBe('application/octet-stream');
+});
+
+test.each(['12.5', '1 2'])('the reading %j gets a message beside its field', async (input) => {
+  await renderReadingScreen();
+
+  await userEvent.paste(await screen.findByLabelText('Meter reading'), input);
+  await pressButton('Send the reading');
+
+  expect(await screen.findByText(/with no decimal point or spaces/)).toBeOnTheScreen();
+});
