@@ -36,6 +36,8 @@ export type PaymentStatus = (typeof paymentStatuses)[number];
 
 /** The URL prefix that opens the phone app. */
 export const APP_URL_PREFIX = 'citygas://';
+export const PAYMENT_RETURN_URL_PREFIX = `${APP_URL_PREFIX}payments/`;
+
 export const MAX_BILLS_PER_PAYMENT = 120;
 export const PAYMENT_TIMEOUT_MINUTES = 30;
 

@@ -1,5 +1,143 @@
-const ko = { errors: {} };
+const ko = {
+  title: '요금납부',
+  bills: '납부할 요금',
+  total: '합계',
+  method: '납부 방법',
+  issuer: '카드사',
+  submit: '{{amount}} 납부하기',
+  submitWithoutAmount: '납부하기',
+  viewBills: '요금조회 보기',
+  empty: {
+    title: '납부할 요금이 없어요',
+    message: '새 청구서가 나오면 알려 드릴게요.',
+    autoDebit: '아래 요금은 자동이체로 납부돼요.',
+  },
+  status: {
+    pending: '결제 진행 중',
+    approved: '납부완료',
+    failed: '결제 실패',
+    cancelled: '결제 취소',
+  },
+  pending: {
+    title: '{{amount}} 결제가 진행 중이에요',
+    own: '결제창을 닫으셨다면 이어서 결제하거나 취소해 주세요.',
+    other:
+      '{{name}} 님이 결제하고 있어요. {{minuteCount}}분 안에 끝나지 않으면 다시 납부할 수 있어요.',
+    resume: '이어서 결제하기',
+    cancel: '결제 취소하기',
+    view: '결제 확인하기',
+  },
+  result: {
+    title: '결제 결과',
+    approved: '{{amount}} 납부를 마쳤어요',
+    failed: '결제되지 않았어요',
+    cancelled: '결제를 취소했어요',
+    refused:
+      '카드사나 은행에서 승인하지 않았어요. 돈은 나가지 않았으니 다른 카드나 계좌로 해 보세요.',
+    expired: '결제 시간이 지났어요. 돈은 나가지 않았어요.',
+    amountMismatch: '요금과 다른 금액이 결제되어 납부로 처리하지 않았어요.',
+    nothingCharged: '돈은 나가지 않았어요.',
+    payAgain: '다시 납부하기',
+  },
+  receipt: {
+    numbered: '영수증 번호 {{receiptNo}}',
+    view: '영수증 보기',
+    amount: '결제 금액',
+    time: '일시',
+    payer: '결제한 사람',
+    customerNo: '고객번호',
+    formerMember: '탈퇴한 회원',
+  },
+  refund: {
+    title: '{{amount}}이 더 결제됐어요',
+    pending: '결제하신 수단으로 환불하고 있어요. 끝나면 알려 드릴게요.',
+    refunded: '결제하신 수단으로 환불했어요. 카드사나 은행에 따라 며칠 걸릴 수 있어요.',
+    credited: '자동으로 환불하지 못했어요. 요금조회에서 환불을 신청해 주세요.',
+    summary: '{{amount}} 환불',
+  },
+  history: {
+    title: '납부 내역',
+    emptyTitle: '앱에서 납부한 내역이 없어요',
+    emptyMessage: '은행이나 자동이체로 낸 요금은 각 청구서에서 볼 수 있어요.',
+  },
+  errors: {
+    noBillSelected: '납부할 요금을 선택해 주세요.',
+    issuerRequired: '카드사를 선택해 주세요.',
+    amountBelowMinimum: '{{minimumKrw}}원부터 결제할 수 있어요. 다음 요금과 함께 납부해 주세요.',
+    billNotPayable: '그사이 납부됐거나 자동이체될 요금이 있어요. 합계를 다시 확인해 주세요.',
+    totalChanged: '합계가 {{totalKrw, number}}원으로 바뀌었어요. 확인하고 다시 눌러 주세요.',
+    paymentPending: '이미 결제가 진행 중인 요금이 있어요.',
+    paymentConfirming: '승인을 확인하고 있어 지금은 취소할 수 없어요. 잠시 기다려 주세요.',
+  },
+};
 
-const en: typeof ko = { errors: {} };
+const en: typeof ko = {
+  title: 'Pay',
+  bills: 'Bills to pay',
+  total: 'Total',
+  method: 'Pay by',
+  issuer: 'Card issuer',
+  submit: 'Pay {{amount}}',
+  submitWithoutAmount: 'Pay',
+  viewBills: 'View bills',
+  empty: {
+    title: 'Nothing to pay',
+    message: 'We will tell you when your next bill is ready.',
+    autoDebit: 'Auto-debit will pay what is listed below.',
+  },
+  status: { pending: 'In progress', approved: 'Paid', failed: 'Failed', cancelled: 'Cancelled' },
+  pending: {
+    title: 'A payment of {{amount}} is in progress',
+    own: 'If you closed the payment page, continue the payment or cancel it.',
+    other:
+      '{{name}} is paying. If they do not finish within {{minuteCount}} minutes, you can pay instead.',
+    resume: 'Continue payment',
+    cancel: 'Cancel payment',
+    view: 'View payment',
+  },
+  result: {
+    title: 'Payment',
+    approved: '{{amount}} paid',
+    failed: 'Payment failed',
+    cancelled: 'Payment cancelled',
+    refused:
+      'Your card issuer or bank declined it. Nothing was charged. Try another card or account.',
+    expired: 'It was not completed in time. Nothing was charged.',
+    amountMismatch: 'The amount charged did not match the bills, so it was not accepted.',
+    nothingCharged: 'Nothing was charged.',
+    payAgain: 'Pay again',
+  },
+  receipt: {
+    numbered: 'Receipt number {{receiptNo}}',
+    view: 'View receipt',
+    amount: 'Amount',
+    time: 'Date',
+    payer: 'Payer',
+    customerNo: 'Customer number',
+    formerMember: 'A former member',
+  },
+  refund: {
+    title: '{{amount}} was overpaid',
+    pending: 'We are refunding it to your card or account, and will tell you when it is done.',
+    refunded: 'We refunded it to your card or account. It can take a few days to arrive.',
+    credited: 'We could not refund it automatically. Claim a refund from Bills.',
+    summary: '{{amount}} refunded',
+  },
+  history: {
+    title: 'Payment history',
+    emptyTitle: 'No payments in the app yet',
+    emptyMessage: 'Payments at a bank or by auto-debit are shown on each bill.',
+  },
+  errors: {
+    noBillSelected: 'Choose at least one bill.',
+    issuerRequired: 'Choose your card issuer.',
+    amountBelowMinimum: 'The smallest payment is ₩{{minimumKrw}}. Pay this with your next bill.',
+    billNotPayable: 'A bill has just been paid or set for auto-debit. Check the total again.',
+    totalChanged: 'The total is now ₩{{totalKrw, number}}. Check it and press Pay again.',
+    paymentPending: 'A payment is already in progress for one of these bills.',
+    paymentConfirming:
+      'We are confirming this payment, so it cannot be cancelled. Please wait a moment.',
+  },
+};
 
 export const payMessages = { ko, en };

@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { APP_URL_PREFIX } from '@city-gas/rules/pay';
+import { PAYMENT_RETURN_URL_PREFIX } from '@city-gas/rules/pay';
 import { RequestError, throwServiceUnavailable } from '../../http/request-error.ts';
 import type { Router } from '../../http/router.ts';
 import type { Services } from '../../services.ts';
@@ -66,8 +66,9 @@ export function addPayRoutes(router: Router): void {
 
   router.add('GET /payments/:id/return/:client', async ({ services, params, query }) => {
     await trySettlePayment(services, params.id, { gatewayTxId: query.gatewayTxId });
-    const prefix = params.client === 'app' ? APP_URL_PREFIX : `${services.settings.appUrl}/`;
-    return { location: `${prefix}payments/${params.id}` };
+    const prefix =
+      params.client === 'app' ? PAYMENT_RETURN_URL_PREFIX : `${services.settings.appUrl}/payments/`;
+    return { location: `${prefix}${params.id}` };
   });
 
   router.add('POST /payments/callback', {

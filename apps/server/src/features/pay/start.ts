@@ -3,7 +3,7 @@ import { type BillFacts, getBillStatus, getOwedKrw } from '@city-gas/rules/bills
 import type { Period } from '@city-gas/rules/calendar';
 import { formatPeriod } from '@city-gas/rules/format';
 import type { Language } from '@city-gas/rules/languages';
-import { checkIssuer, checkPayment, getPaymentExpiry } from '@city-gas/rules/pay';
+import { APP_URL_PREFIX, checkIssuer, checkPayment, getPaymentExpiry } from '@city-gas/rules/pay';
 import { isConstraintViolation } from '../../db/connection.ts';
 import { enforceVerdict, RequestError, throwServiceUnavailable } from '../../http/request-error.ts';
 import type { RouteContext } from '../../http/route-context.ts';
@@ -69,6 +69,7 @@ export async function openGatewaySession(context: StartContext): Promise<Gateway
     issuer: body.method === 'card' ? (body.issuer ?? null) : null,
     language,
     returnUrl: `${services.settings.publicUrl}/payments/${paymentId}/return/${body.client}`,
+    appScheme: body.client === 'app' ? APP_URL_PREFIX : undefined,
   };
   const { url } = await services.paymentGateway.createSession(order).catch(throwServiceUnavailable);
   return { ...order, contractId, url };

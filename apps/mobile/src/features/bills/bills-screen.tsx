@@ -1,0 +1,104 @@
+import type { Link } from '@city-gas/contract/features/links';
+import { isPayable } from '@city-gas/rules/bills';
+import { sumOwedKrw } from '@city-gas/rules/pay';
+import { router } from 'expo-router';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { StatusMessage } from '../../ui/status-message';
+import { Tabs } from '../../ui/tabs';
+import { getLinkLabel } from '../links/link-label';
+import { RequireLink } from '../links/require-link';
+import { CreditBanner, UnpaidSection } from './balance-summary';
+import { BillList } from './bill-list';
+import { useBalance, useYearOfBills } from './queries';
+import { YearStepper } from './year-stepper';
+import { YearView } from './year-view';
+
+const views = ['month', 'year'] as const;
+
+function LinkedBillsScreen({ link }: { link: Link }) {
+  const { t } = useTranslation('bills');
+  const format = useFormat();
+  const [view, setView] = useState<(typeof views)[number]>('month');
+  const [chosenYear, setChosenYear] = useState<number>();
+  const balance = useBalance(link.customerNo);
+  const year = chosenYear ?? balance.data?.years.at(-1);
+  const yearOfBills = useYearOfBills(link.customerNo, year);
+  const bills = yearOfBills.data?.items;
+  const payableBills = balance.data?.owedBills.filter((bill) => isPayable(bill.status)) ?? [];
+
+  // One banner covers both responses, with the time of the older one.
+  const combinedQuery = {
+    ...balance,
+    error: balance.error ?? yearOfBills.error,
+    dataUpdatedAt: Math.min(balance.dataUpdatedAt, yearOfBills.dataUpdatedAt),
+    refetch: () => Promise.all([balance.refetch(), yearOfBills.refetch()]),
+  };
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={getLinkLabel(link)}
+      footer={
+        payableBills.length > 0 && (
+          <Button
+            label={t('pay', { amount: format.won(sumOwedKrw(payableBills)) })}
+            onPress={() => router.push('/pay')}
+          />
+        )
+      }
+    >
+      <QueryView query={bills ? combinedQuery : balance}>
+        {({ years, creditKrw }) =>
+          year === undefined ? (
+            <StatusMessage
+              icon={ReceiptText}
+              title={t('empty.title')}
+              message={t('empty.message')}
+            />
+          ) : (
+            <>
+              <Tabs
+                label={t('view.label')}
+                tabs={views.map((value) => ({ value, label: t(`view.${value}`) }))}
+                value={view}
+                onChange={setView}
+              />
+              {view === 'month' && <CreditBanner creditKrw={creditKrw} />}
+              {view === 'month' && <UnpaidSection bills={payableBills} />}
+              <Column gap="tiny">
+                <YearStepper year={year} years={years} onChange={setChosenYear} />
+                {!bills && <QueryView query={yearOfBills}>{() => null}</QueryView>}
+                {bills && view === 'month' && (
+                  <BillList bills={bills} label={t('year.name', { year })} />
+                )}
+                {bills && view === 'year' && (
+                  <YearView customerNo={link.customerNo} year={year} bills={bills} />
+                )}
+              </Column>
+              <Button
+                variant="secondary"
+                icon={ReceiptText}
+                label={t('history')}
+                onPress={() => router.push('/payments')}
+              />
+            </>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+export function BillsScreen() {
+  const { t } = useTranslation('bills');
+  return (
+    <RequireLink title={t('title')}>{(link) => <LinkedBillsScreen link={link} />}</RequireLink>
+  );
+}
