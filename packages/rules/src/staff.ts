@@ -5,3 +5,10 @@ export type StaffRole = (typeof staffRoles)[number];
 export function isRoleAllowed(role: StaffRole, allowedRoles: readonly StaffRole[]): boolean {
   return role === 'admin' || allowedRoles.includes(role);
 }
+
+export const SETUP_LINK_HOURS = 48;
+
+/** The token is in the fragment, which a browser does not send, so it reaches no access log. */
+export function buildSetupUrl(consoleOrigin: string, setupToken: string): string {
+  return `${consoleOrigin}/console/#/setup/${setupToken}`;
+}

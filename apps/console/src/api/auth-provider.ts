@@ -1,5 +1,6 @@
 import type { StaffSession } from '@city-gas/contract/features/staff';
 import type { RequestOf } from '@city-gas/contract/types';
+import { isRoleAllowed, type StaffRole } from '@city-gas/rules/staff';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import type { AuthProvider } from 'react-admin';
 import { callApi, isUnauthenticated } from './client.ts';
@@ -42,4 +43,9 @@ export const authProvider: AuthProvider = {
 /** Returns the signed-in staff member, or `undefined` while signing out. */
 export function useSession(): StaffSession | undefined {
   return useQuery(sessionQuery).data;
+}
+
+export function useHasRole(roles: readonly StaffRole[]): boolean {
+  const session = useSession();
+  return session !== undefined && isRoleAllowed(session.role, roles);
 }

@@ -32,7 +32,7 @@ export const koreanMessages = {
       toggle_theme: '밝은 화면과 어두운 화면 전환',
       unselect: '선택 해제',
     },
-    auth: { auth_check_error: '로그인해 주세요.', logout: '로그아웃', user_menu: '내 계정' },
+    auth: { auth_check_error: '로그인해 주세요.' },
     boolean: { true: '예', false: '아니요' },
     input: {
       file: {
@@ -48,7 +48,6 @@ export const koreanMessages = {
       error: '화면에 오류가 생겼습니다. 새로 고침한 뒤 다시 시도해 주세요.',
       invalid_form: '입력한 내용을 확인해 주세요.',
       loading: '잠시만 기다려 주세요',
-      not_found: '주소가 잘못되었거나 없는 화면입니다.',
       placeholder_data_warning: '연결이 끊겨 최신 내용을 불러오지 못했습니다.',
       unsaved_changes: '저장하지 않은 내용이 있습니다. 나갈까요?',
     },
@@ -61,7 +60,6 @@ export const koreanMessages = {
     page: {
       error: '문제가 생겼습니다',
       loading: '불러오는 중',
-      not_found: '화면을 찾을 수 없습니다',
     },
     validation: {
       maxLength: '%{max}자 이내로 입력해 주세요.',

@@ -1,11 +1,11 @@
-import { isRoleAllowed } from '@city-gas/rules/staff';
 import { Admin, CustomRoutes, localStorageStore, type Store } from 'react-admin';
 import { Route } from 'react-router-dom';
-import { authProvider, useSession } from '../api/auth-provider.ts';
+import { authProvider, useHasRole } from '../api/auth-provider.ts';
 import { dataProvider } from '../api/data-provider.ts';
 import { queryClient } from '../api/query-client.ts';
 import type { ConsolePage } from '../feature.ts';
 import { features } from '../features.ts';
+import { SetupPage } from '../features/staff/setup-page.tsx';
 import { SignInPage } from '../features/staff/sign-in-page.tsx';
 import { useMessages } from '../i18n/messages.ts';
 import { i18nProvider } from '../i18n/provider.ts';
@@ -19,10 +19,14 @@ const preferenceStore: Store = { ...localStorageStore(), reset: () => undefined 
 
 function GuardedPage({ page }: { page: ConsolePage }) {
   const t = useMessages(messages);
-  const session = useSession();
-  if (!session) return null;
-  if (isRoleAllowed(session.role, page.roles)) return <page.component />;
+  const isAllowed = useHasRole(page.roles);
+  if (isAllowed) return <page.component />;
   return <Page title={t.accessDenied} description={t.accessDeniedHint} />;
+}
+
+function NotFoundPage() {
+  const t = useMessages(messages);
+  return <Page title={t.notFound} description={t.notFoundHint} />;
 }
 
 export function ConsoleApp() {
@@ -34,12 +38,16 @@ export function ConsoleApp() {
       queryClient={queryClient}
       store={preferenceStore}
       layout={ConsoleLayout}
+      catchAll={NotFoundPage}
       loginPage={SignInPage}
       lightTheme={lightTheme}
       darkTheme={darkTheme}
       disableTelemetry
       requireAuth
     >
+      <CustomRoutes noLayout>
+        <Route path="/setup/:setupToken" element={<SetupPage />} />
+      </CustomRoutes>
       <CustomRoutes>
         {features
           .flatMap((feature) => feature.pages ?? [])

@@ -20,7 +20,7 @@ export function ConsoleLayout({ children }: { children: ReactNode }) {
       <SkipNavigationButton />
       <Faceplate>
         <RefreshIconButton />
-        <AccountMenu />
+        <AccountMenu session={session} />
       </Faceplate>
       <Box sx={{ display: { md: 'flex' } }}>
         <NavigationMenu role={session.role} />

@@ -11,10 +11,11 @@ import { messages } from './messages.ts';
 
 const menuGroups = ['general', 'safety', 'dispatch', 'billing', 'admin'] as const;
 
-/** A page is listed under the first of its roles, unless every role may open it. */
-function getMenuGroup(page: ConsolePage) {
+/** An admin sees each page under the first of its roles. */
+function getMenuGroup(page: ConsolePage, ownRole: StaffRole) {
   const isOpenToAll = staffRoles.every((role) => isRoleAllowed(role, page.roles));
-  return isOpenToAll ? 'general' : page.roles[0];
+  if (isOpenToAll) return 'general';
+  return ownRole === 'admin' ? page.roles[0] : ownRole;
 }
 
 function MenuLink({
@@ -51,7 +52,7 @@ export function NavigationMenu({ role }: { role: StaffRole }) {
   const pages = features
     .flatMap((feature) => feature.pages ?? [])
     .filter((page) => page.menu && isRoleAllowed(role, page.roles));
-  const pagesByGroup = Map.groupBy(pages, getMenuGroup);
+  const pagesByGroup = Map.groupBy(pages, (page) => getMenuGroup(page, role));
 
   return (
     <Box

@@ -21,10 +21,18 @@ export function SecondaryText({ children }: { children: ReactNode }) {
   );
 }
 
-export function CustomerLink({ customerNo, name }: { customerNo: string; name?: string | null }) {
+interface CustomerLinkProps {
+  customerNo: string;
+  name?: string | null;
+  /** Opens this contract of the number instead of its current one. */
+  contractId?: string;
+}
+
+export function CustomerLink({ customerNo, name, contractId }: CustomerLinkProps) {
+  const queryString = contractId ? `?contract=${contractId}` : '';
   return (
     <>
-      <PageLink to={`/customers/${customerNo}`}>{customerNo}</PageLink>
+      <PageLink to={`/customers/${customerNo}${queryString}`}>{customerNo}</PageLink>
       {name && <SecondaryText>{name}</SecondaryText>}
     </>
   );

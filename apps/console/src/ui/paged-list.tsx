@@ -133,3 +133,8 @@ export function PagedList<Key extends ListKey>({
     </ListBase>
   );
 }
+
+/** Returns the path that opens a page with `filter` applied to its `PagedList`. */
+export function buildListPath(path: string, filter: Record<string, string>): string {
+  return `${path}?${new URLSearchParams({ filter: JSON.stringify(filter) }).toString()}`;
+}

@@ -1,5 +1,43 @@
+import { MAX_QUEUE_COUNT, queueKinds } from '@city-gas/rules/overview';
+import { staffRoles } from '@city-gas/rules/staff';
+import { z } from 'zod';
 import type { EndpointTable, ErrorTable } from '../endpoint.ts';
+import { calendarDate, period } from '../fields.ts';
+
+const queueSummary = z.object({
+  kind: z.enum(queueKinds),
+  count: z.int().describe(`Stops at ${MAX_QUEUE_COUNT}`),
+  longestWaitSeconds: z.int().nullable(),
+});
+export type QueueSummary = z.infer<typeof queueSummary>;
+
+const collectionDay = z.object({
+  date: calendarDate,
+  appKrw: z.int(),
+  autoDebitKrw: z.int(),
+  bankCounterKrw: z.int(),
+  returnedKrw: z.int().describe('Reversals and refunds; zero or negative'),
+});
+export type CollectionDay = z.infer<typeof collectionDay>;
 
 export const errors = {} satisfies ErrorTable;
 
-export const endpoints = {} satisfies EndpointTable;
+export const endpoints = {
+  'GET /office/overview': {
+    summary: "Get what waits in each queue of the caller's role",
+    access: staffRoles,
+    response: z.object({
+      today: calendarDate,
+      queues: z.array(queueSummary),
+      isHolidayTableRunningOut: z.boolean(),
+    }),
+    isAudited: false,
+  },
+  'GET /office/collections': {
+    summary: 'Get the money received on each day of a month',
+    access: ['billing'],
+    query: z.object({ period }),
+    response: z.object({ days: z.array(collectionDay) }),
+    isAudited: false,
+  },
+} satisfies EndpointTable;

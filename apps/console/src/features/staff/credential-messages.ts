@@ -1,3 +1,4 @@
+import { MIN_PASSWORD_LENGTH } from '@city-gas/rules/passwords';
 import { defineMessages } from '../../i18n/messages.ts';
 
 export const credentialMessages = defineMessages({
@@ -9,6 +10,23 @@ export const credentialMessages = defineMessages({
     password: '비밀번호',
     code: '인증 코드',
     codeHint: '인증 앱에 표시된 숫자 6자리',
+    setupTitle: '로그인 설정',
+    setupGreeting: (name: string, loginId: string) => `${name} 님의 아이디는 ${loginId}입니다.`,
+    choosePassword: '1. 비밀번호 정하기',
+    enrolAuthenticator: '2. 인증 앱 등록하기',
+    enrolHint: '휴대전화의 인증 앱(Google OTP 등)으로 QR 코드를 찍거나, 설정 키를 직접 입력하세요.',
+    qrCode: '인증 앱 등록용 QR 코드',
+    totpKey: '설정 키',
+    completeSetup: '설정 마치고 시작하기',
+    goToSignIn: '로그인 화면으로',
+    changePassword: '비밀번호 변경',
+    changePasswordHint: '변경하면 다른 기기에서는 로그아웃됩니다.',
+    currentPassword: '현재 비밀번호',
+    newPassword: '새 비밀번호',
+    newPasswordHint: `${MIN_PASSWORD_LENGTH}자 이상. 다른 곳에서 쓰지 않는 긴 문장이 좋습니다.`,
+    repeatPassword: '비밀번호 확인',
+    passwordsDiffer: '두 비밀번호가 서로 다릅니다.',
+    passwordChanged: '비밀번호를 변경했습니다.',
   },
   en: {
     signInTitle: 'Staff sign-in',
@@ -19,5 +37,23 @@ export const credentialMessages = defineMessages({
     password: 'Password',
     code: 'Authenticator code',
     codeHint: 'The 6 digits that your authenticator app shows',
+    setupTitle: 'Set up your sign-in',
+    setupGreeting: (name, loginId) => `${name}, your ID is ${loginId}.`,
+    choosePassword: '1. Choose a password',
+    enrolAuthenticator: '2. Add it to your authenticator app',
+    enrolHint:
+      'Scan the QR code with an authenticator app on your phone, or type in the setup key.',
+    qrCode: 'QR code for the authenticator app',
+    totpKey: 'Setup key',
+    completeSetup: 'Finish and sign in',
+    goToSignIn: 'Go to sign-in',
+    changePassword: 'Change password',
+    changePasswordHint: 'Changing it signs you out on other devices.',
+    currentPassword: 'Current password',
+    newPassword: 'New password',
+    newPasswordHint: `At least ${MIN_PASSWORD_LENGTH} characters. A long phrase used nowhere else is best.`,
+    repeatPassword: 'Repeat the password',
+    passwordsDiffer: 'The two passwords differ.',
+    passwordChanged: 'Your password was changed.',
   },
 });
