@@ -1,8 +1,11 @@
 import { createContext, use } from 'react';
+import type { PushService } from './device/push-service';
 
 /** What an entry point supplies to `<Root>`. */
 export interface AppServices {
   serverUrl: string;
+  /** `null` on a platform that receives no push. */
+  pushService: PushService | null;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

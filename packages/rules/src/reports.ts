@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate } from './calendar.ts';
+import { type CalendarDate, countDaysBetween } from './calendar.ts';
 import type { Transitions } from './state-machine.ts';
 import { acceptValue, refuseWith, type Verdict } from './verdict.ts';
 
@@ -17,18 +17,17 @@ export const reportTransitions: Transitions<ReportState> = {
 export const MAX_REPORT_TEXT_LENGTH = 1000;
 export const MAX_ON_CALL_COUNT = 10;
 
-/** The range includes past dates, because work that has begun can be reported too. */
-export function getDiggingDateRange(today: CalendarDate) {
-  return { first: addDays(today, -30), last: addDays(today, 365) };
-}
+const MAX_DIGGING_DAYS_AGO = 30;
+const MAX_DIGGING_DAYS_AHEAD = 365;
 
+/** A past date is accepted, because work that has begun can be reported too. */
 export function checkDiggingDate(
   startsOn: CalendarDate | null | undefined,
   today: CalendarDate,
 ): Verdict<'required' | 'diggingDateOutOfRange', CalendarDate> {
   if (!startsOn) return refuseWith('required');
-  const { first, last } = getDiggingDateRange(today);
-  return first <= startsOn && startsOn <= last
+  const daysAhead = countDaysBetween(today, startsOn);
+  return -MAX_DIGGING_DAYS_AGO <= daysAhead && daysAhead <= MAX_DIGGING_DAYS_AHEAD
     ? acceptValue(startsOn)
     : refuseWith('diggingDateOutOfRange');
 }

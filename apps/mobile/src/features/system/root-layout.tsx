@@ -8,6 +8,7 @@ import { ConfirmationSheet } from '../../ui/confirmation';
 import { layout } from '../../ui/layout';
 import { sizes, useColors } from '../../ui/theme';
 import { ToastProvider } from '../../ui/toast';
+import { PushListener } from '../reminders/push-listener';
 
 /** Whether the session, the language and the cached responses have been read from the device. */
 function useIsDeviceStateLoaded(): boolean {
@@ -35,6 +36,7 @@ export function RootLayout() {
         </View>
       </View>
       <ConfirmationSheet />
+      {isLoaded && <PushListener />}
     </ToastProvider>
   );
 }

@@ -1,0 +1,1 @@
+export { DiggingScreen as default } from '../../features/reports/digging-screen';

@@ -1,0 +1,1 @@
+export { SmellScreen as default } from '../../features/reports/smell-screen';
