@@ -80,13 +80,14 @@ test('the permission prompt is not repeated on the next launch', async () => {
 });
 
 test('acceptance 10: with push permission off, the banner links to the system settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings');
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
   const requests = await renderApp({ ...signedInApp, path: '/notifications' });
 
   await screen.findByText('Push notifications are off');
   await fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
 
-  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(openSettings).toHaveBeenCalled();
   expect(await screen.findByRole('switch', { name: 'Payments: Text message' })).toBeChecked();
   expect(findRequest(requests, 'POST /devices')).toBeUndefined();
 });
@@ -120,11 +121,12 @@ test("a tap that launches the app opens the reminder's screen with its customer 
 });
 
 test('acceptance 12: signed out and in airplane mode, the gas smell button opens the dialler', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL');
   await renderApp({ routes: { emergency: EmergencyScreen }, path: '/emergency' });
   await setAirplaneMode(true);
 
   await fireEvent.press(await screen.findByRole('button', { name: /Smell gas/ }));
 
-  expect(Linking.openURL).toHaveBeenCalledWith('tel:0620000119');
+  expect(openUrl).toHaveBeenCalledWith('tel:0620000119');
   await setAirplaneMode(false);
 });

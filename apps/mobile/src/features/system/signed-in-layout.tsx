@@ -1,9 +1,11 @@
 import { Redirect, Stack, usePathname } from 'expo-router';
 import { useState } from 'react';
 import { useIsSignedIn } from '../../session';
+import { useAccountLanguageSync } from '../accounts/use-account-language-sync';
 
 /** Sends a signed-out visitor to Sign in, whose `next` parameter is the screen that they asked for. */
 export function SignedInLayout() {
+  useAccountLanguageSync();
   const isSignedIn = useIsSignedIn();
   const pathname = usePathname();
   const [requestedPath] = useState(isSignedIn ? '/' : pathname);
