@@ -1,6 +1,7 @@
 import type { ConsoleFeature } from './feature.ts';
 import { autoDebitFeature } from './features/auto-debit/feature.ts';
 import { centresFeature } from './features/centres/feature.ts';
+import { contractsFeature } from './features/contracts/feature.ts';
 import { customersFeature } from './features/customers/feature.ts';
 import { exportsFeature } from './features/exports/feature.ts';
 import { holidaysFeature } from './features/holidays/feature.ts';
@@ -20,6 +21,7 @@ import { visitsFeature } from './features/visits/feature.ts';
 export const features: ConsoleFeature[] = [
   overviewFeature,
   customersFeature,
+  contractsFeature,
   reportsFeature,
   visitsFeature,
   centresFeature,

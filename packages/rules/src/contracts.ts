@@ -1,4 +1,4 @@
-import type { CalendarDate } from './calendar.ts';
+import { type CalendarDate, getPeriod, type Period } from './calendar.ts';
 import type { ReadingSchedule } from './reading-window.ts';
 import { acceptValue, refuseWith, type Verdict } from './verdict.ts';
 
@@ -24,4 +24,36 @@ export function checkReadingSchedule(
   return endDay >= startDay || endDay <= LAST_END_DAY_IN_NEXT_MONTH
     ? acceptValue(schedule)
     : refuseWith('readingScheduleInvalid');
+}
+
+interface DatedContract {
+  id: number;
+  startsOn: CalendarDate;
+  endsOn: CalendarDate | null;
+}
+
+/**
+ * Chooses which of a customer number's contracts a bill belongs to. A bill that names its contract
+ * may lie outside it, as a final bill does. Otherwise exactly one contract must cover the period,
+ * except that a stored bill keeps its contract when a successor arrives later in the same month.
+ */
+export function chooseBilledContract<Contract extends DatedContract>(
+  contracts: Contract[],
+  bill: { period: Period; contractStartsOn?: CalendarDate | null; currentContractId?: number },
+): Verdict<'contractUnknown' | 'periodNotCovered' | 'contractAmbiguous', Contract> {
+  if (bill.contractStartsOn) {
+    const named = contracts.find((contract) => contract.startsOn === bill.contractStartsOn);
+    return named ? acceptValue(named) : refuseWith('contractUnknown');
+  }
+  const covering = contracts.filter(
+    ({ startsOn, endsOn }) =>
+      getPeriod(startsOn) <= bill.period && (endsOn === null || bill.period <= getPeriod(endsOn)),
+  );
+  const current = covering.find((contract) => contract.id === bill.currentContractId);
+  if (current) return acceptValue(current);
+  if (covering.length > 1) {
+    const startDates = covering.map((contract) => contract.startsOn).sort();
+    return refuseWith('contractAmbiguous', { startDates: startDates.join(', ') });
+  }
+  return covering[0] ? acceptValue(covering[0]) : refuseWith('periodNotCovered');
 }

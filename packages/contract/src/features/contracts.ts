@@ -1,13 +1,8 @@
 import { checkReadingSchedule, MAX_ADDRESS_LENGTH } from '@city-gas/rules/contracts';
+import { stripSeparators } from '@city-gas/rules/identifiers';
 import { z } from 'zod';
 import type { EndpointTable, ErrorTable } from '../endpoint.ts';
-import {
-  applyRule,
-  calendarDate,
-  createOptionalTextInput,
-  customerNoInput,
-  region,
-} from '../fields.ts';
+import { applyRule, calendarDate, createOptionalTextInput, region } from '../fields.ts';
 import { createListSchema, pageQuery } from '../pagination.ts';
 
 const dayOfMonth = z.int().min(1).max(31);
@@ -54,7 +49,9 @@ export const endpoints = {
   'GET /office/contracts': {
     summary: 'List contracts by customer number and start date',
     access: ['billing', 'dispatch'],
-    query: pageQuery.extend({ customerNo: customerNoInput.optional() }),
+    query: pageQuery.extend({
+      customerNoPrefix: z.string().max(30).transform(stripSeparators).optional(),
+    }),
     response: createListSchema(officeContract),
   },
   'PATCH /office/contracts/:id': {

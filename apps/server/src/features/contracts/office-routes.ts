@@ -34,7 +34,9 @@ function buildScheduleUpdate(db: Database, { readingSchedule, inspectionDueOn }:
 export function addContractOfficeRoutes(router: Router): void {
   router.add('GET /office/contracts', ({ db, query }) => {
     let contracts = db.selectFrom('contracts').select(contractColumns);
-    if (query.customerNo) contracts = contracts.where('customerNo', '=', query.customerNo);
+    if (query.customerNoPrefix) {
+      contracts = contracts.where('customerNo', '^@', query.customerNoPrefix);
+    }
     return fetchPage(contracts, { columns: ['customerNo', 'startsOn'], direction: 'asc' }, query);
   });
 

@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature.ts';
+import { addExportOfficeRoutes } from './office-routes.ts';
 
-export const exportsFeature: Feature = {};
+export const exportsFeature: Feature = { routes: [addExportOfficeRoutes] };

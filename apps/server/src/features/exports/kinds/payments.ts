@@ -1,0 +1,61 @@
+import { cardIssuerNames, paymentMethodNames } from '@city-gas/rules/pay';
+import { sql } from 'kysely';
+import { buildRangeCondition, createRowSource, type Exporter } from './exporter.ts';
+
+export const paymentExporter: Exporter = {
+  headers: {
+    kind: '구분',
+    id: '거래번호',
+    occurredAt: '일시',
+    customerNo: '고객번호',
+    payerName: '납부자명',
+    billId: '청구번호',
+    amountKrw: '금액',
+    receiptNo: '영수증번호',
+    method: '납부방법',
+    issuer: '카드사',
+    gatewayTxId: 'PG거래번호',
+  },
+  codeNames: {
+    kind: {
+      payment: { ko: '납부' },
+      gatewayRefund: { ko: '결제취소' },
+      claimRefund: { ko: '과오납 환불' },
+    },
+    method: paymentMethodNames,
+    issuer: cardIssuerNames,
+  },
+
+  listSources(db, range) {
+    const payments = db
+      .selectFrom('payments')
+      .innerJoin('contracts', 'contracts.id', 'payments.contractId')
+      .select(['customerNo', 'payerName', 'receiptNo', 'method', 'issuer']);
+    const paidBills = payments
+      .innerJoin('paymentBills', 'paymentBills.paymentId', 'payments.id')
+      .select([sql.lit('payment').as('kind'), 'payments.id', 'approvedAt as occurredAt'])
+      .select(['billId', 'paymentBills.amountKrw', 'gatewayTxId'])
+      .where(buildRangeCondition('approvedAt', range));
+    const gatewayRefunds = payments
+      .innerJoin('paymentRefunds as refunds', 'refunds.paymentId', 'payments.id')
+      .select([sql.lit('gatewayRefund').as('kind'), 'payments.id', 'refundedAt as occurredAt'])
+      .select([sql<number>`-refunds.amount_krw`.as('amountKrw'), 'refunds.gatewayTxId'])
+      .where('refunds.state', '=', 'refunded')
+      .where(buildRangeCondition('refundedAt', range))
+      // A charge of the wrong amount is refunded without ever being exported as a payment.
+      .where('payments.status', '=', 'approved');
+    const claimRefunds = db
+      .selectFrom('ledgerEntries as entries')
+      .innerJoin('bills', 'bills.id', 'entries.billId')
+      .innerJoin('contracts', 'contracts.id', 'bills.contractId')
+      .select([sql.lit('claimRefund').as('kind'), 'reference as id', 'receivedAt as occurredAt'])
+      .select(['customerNo', 'payerName', 'billId', 'entries.amountKrw'])
+      .where('entries.kind', '=', 'refund')
+      .where(buildRangeCondition('receivedAt', range));
+    return [
+      createRowSource(paidBills, ['approvedAt', 'payments.id', 'billId']),
+      createRowSource(gatewayRefunds, ['refundedAt', 'refunds.id']),
+      createRowSource(claimRefunds, ['receivedAt', 'entries.id']),
+    ];
+  },
+};

@@ -1,0 +1,105 @@
+import { Readable } from 'node:stream';
+import type { ImportSummary } from '@city-gas/contract/features/imports';
+import { getSeoulDate } from '@city-gas/rules/calendar';
+import type { ImportKind, ImportState } from '@city-gas/rules/imports';
+import { sql } from 'kysely';
+import type { Database } from '../../db/connection.ts';
+import { fetchInBatches } from '../../db/cursor.ts';
+import { appendAuditEntry } from '../../http/audit.ts';
+import { copyIntoTable, type CopyTransaction } from './copy-records.ts';
+import { acquireWriteLock, recordImportEnd, recordImportStart } from './history.ts';
+import { parseSource } from './input/parse-rows.ts';
+import { UnreadableInputError } from './input/table.ts';
+import { billImporter } from './kinds/bills.ts';
+import { contractImporter } from './kinds/contracts.ts';
+import type { Importer } from './kinds/importer.ts';
+import { receiptImporter } from './kinds/receipts.ts';
+import { planBatches } from './plan-batches.ts';
+import type { ImportJob, ProgressListener } from './run-import.ts';
+import { addBatch, addErrors, createEmptySummary } from './summary.ts';
+
+const importers: { [Kind in ImportKind]: Importer<Kind> } = {
+  contracts: contractImporter,
+  bills: billImporter,
+  receipts: receiptImporter,
+};
+
+/** With two connections, PostgreSQL checks one batch while it writes the previous one. */
+interface ImportConnections {
+  /** Reads the stored data, outside any transaction. */
+  reader: Database;
+  /** The one transaction that makes every change. */
+  writer: CopyTransaction;
+}
+
+/** Produces the next item while the consumer works on the current one. */
+function prefetchItems<Item>(items: AsyncIterable<Item>): AsyncIterable<Item> {
+  return Readable.from(items, { highWaterMark: 1 });
+}
+
+function getFinalState(job: ImportJob, summary: ImportSummary): ImportState {
+  if (summary.errorCount > 0) return 'refused';
+  return job.isPreview ? 'previewed' : 'imported';
+}
+
+async function auditStagedRows(db: Database, job: ImportJob): Promise<void> {
+  for await (const data of fetchInBatches(db, sql`select customer_no from staged_rows`)) {
+    await appendAuditEntry(db, { ...job.auditEvent, data });
+  }
+}
+
+/** Runs `job` up to the commit. The caller commits `writer` if the returned state is `imported`. */
+export async function executeImport<Kind extends ImportKind>(
+  { reader, writer }: ImportConnections,
+  job: ImportJob & { kind: Kind },
+  onProgress: ProgressListener,
+): Promise<{ importId: number; state: ImportState }> {
+  const { kind, source, isPreview } = job;
+  const { now, actor } = job.auditEvent;
+  const importer: Importer<Kind> = importers[kind];
+  const context = { db: writer.db, now, today: getSeoulDate(now) };
+  const summary = createEmptySummary();
+  const fileName = source.type === 'file' ? source.fileName : null;
+  const importId = await recordImportStart(
+    reader,
+    { kind, fileName, actorName: actor.name, isPreview, summary },
+    now,
+  );
+
+  if (!isPreview) await acquireWriteLock(writer.db);
+  await sql`create temporary table staged_rows as ${importer.stagingQuery} with no data`.execute(
+    writer.db,
+  );
+
+  let columnNames: string[] = [];
+  try {
+    const parsedBatches = prefetchItems(parseSource<Kind>(kind, source));
+    const plannedBatches = planBatches({ ...context, db: reader }, importer, parsedBatches);
+    for await (const batch of prefetchItems(plannedBatches)) {
+      columnNames = batch.header.columns.map((column) => column.name);
+      addBatch(summary, batch);
+      if (summary.errorCount === 0 && !(isPreview && importer.directTable)) {
+        await copyIntoTable(writer, importer.directTable ?? 'stagedRows', batch.created);
+        await copyIntoTable(writer, 'stagedRows', batch.updated);
+      }
+      onProgress({ importId, progressPercent: Math.floor(batch.progress * 100), summary });
+    }
+  } catch (error) {
+    if (!(error instanceof UnreadableInputError)) throw error;
+    addErrors(summary, error.errors);
+  }
+
+  // Autovacuum cannot see a temporary table, so the planner would have no statistics for it.
+  await sql`analyze staged_rows`.execute(writer.db);
+  if (summary.errorCount === 0) addErrors(summary, (await importer.findConflicts?.(context)) ?? []);
+
+  const state = getFinalState(job, summary);
+  if (state === 'imported') {
+    await auditStagedRows(writer.db, job);
+    await importer.applyStagedRows(context, columnNames);
+  }
+  // The history says `imported` if and only if the data is committed.
+  const historyDb = state === 'imported' ? writer.db : reader;
+  await recordImportEnd(historyDb, importId, { state, summary });
+  return { importId, state };
+}

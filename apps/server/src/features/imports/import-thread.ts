@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+import { parentPort, workerData } from 'node:worker_threads';
+import type pg from 'pg';
+import { connectDatabase } from '../../db/connection.ts';
+import { executeImport } from './execute-import.ts';
+import type { ImportJob, ThreadMessage } from './run-import.ts';
+
+const job = workerData as ImportJob;
+
+function sendMessage(message: ThreadMessage): void {
+  parentPort?.postMessage(message);
+}
+
+// Any error ends this thread. That closes both connections, and PostgreSQL rolls the import back.
+const { db, pool } = connectDatabase({
+  databaseUrl: job.databaseUrl,
+  poolSize: 2,
+  onConnectionError(error) {
+    throw error;
+  },
+});
+
+const [[client], transaction] = await Promise.all([
+  once(pool, 'acquire') as Promise<[pg.PoolClient]>,
+  db.startTransaction().execute(),
+]);
+await db.connection().execute(async (reader) => {
+  const { importId, state } = await executeImport(
+    { reader, writer: { db: transaction, client } },
+    job,
+    (progress) => sendMessage({ type: 'progress', progress }),
+  );
+  await (state === 'imported' ? transaction.commit() : transaction.rollback()).execute();
+  sendMessage({ type: 'done', importId });
+});
+await pool.end();

@@ -1,0 +1,107 @@
+import { getEarliestSchedulableDueDate } from '@city-gas/rules/auto-debit';
+import { chooseBilledContract } from '@city-gas/rules/contracts';
+import type { ImportRow } from '@city-gas/rules/import-columns';
+import { sql } from 'kysely';
+import type { Database } from '../../../db/connection.ts';
+import { hasChanges, type Importer, refuseRow } from './importer.ts';
+
+/** The columns of the input that identify the bill or its contract, and so are never updated. */
+const identifyingColumns = ['id', 'customerNo', 'contractStartsOn'];
+
+async function loadContractsByNo(db: Database, rows: ImportRow<'bills'>[]) {
+  const contracts = await db
+    .selectFrom('contracts')
+    .leftJoin('autoDebits', (join) =>
+      join
+        .onRef('autoDebits.contractId', '=', 'contracts.id')
+        .on('autoDebits.state', '=', 'active'),
+    )
+    .select(['contracts.id', 'customerNo', 'startsOn', 'endsOn'])
+    .select(sql<boolean>`auto_debits.id is not null`.as('hasMandate'))
+    .where('customerNo', '=', sql<string>`any(${rows.map((row) => row.customerNo)})`)
+    .execute();
+  return Map.groupBy(contracts, (contract) => contract.customerNo);
+}
+
+async function loadBillsById(db: Database, rows: ImportRow<'bills'>[]) {
+  const bills = await db
+    .selectFrom('bills')
+    .innerJoin('contracts', 'contracts.id', 'bills.contractId')
+    .selectAll('bills')
+    .select(['customerNo', 'startsOn'])
+    .where('bills.id', '=', sql<string>`any(${rows.map((row) => row.id)})`)
+    .execute();
+  return new Map(bills.map((bill) => [bill.id, bill]));
+}
+
+export const billImporter: Importer<'bills'> = {
+  keyColumns: ['id'],
+  stagingQuery: sql`select bills.*, customer_no, starts_on from bills, contracts`,
+  directTable: 'bills',
+  getAmountKrw: (row) => row.amountKrw,
+
+  async createPlanner({ db, now, today }, rows) {
+    const contractsByNo = await loadContractsByNo(db, rows);
+    const billsById = await loadBillsById(db, rows);
+    const earliestDebitDate = getEarliestSchedulableDueDate(today);
+    const issuedAt = now.toISOString();
+
+    return ({ rowNo: _rowNo, customerNo, contractStartsOn, ...bill }) => {
+      const contracts = contractsByNo.get(customerNo);
+      if (!contracts) return refuseRow('customerNo', 'customerUnknown', { text: customerNo });
+      if (bill.usageStartsOn && bill.usageEndsOn && bill.usageEndsOn < bill.usageStartsOn) {
+        return refuseRow('usageEndsOn', 'endsBeforeStart', { text: bill.usageEndsOn });
+      }
+
+      const stored = billsById.get(bill.id);
+      const choice = chooseBilledContract(contracts, {
+        period: bill.period,
+        contractStartsOn,
+        currentContractId: stored?.contractId,
+      });
+      if (!choice.ok) {
+        const column = contractStartsOn ? 'contractStartsOn' : 'period';
+        return refuseRow(column, choice.reason, {
+          ...choice.values,
+          text: contractStartsOn ?? bill.period,
+        });
+      }
+
+      const { id: contractId, hasMandate } = choice.value;
+      if (!stored) {
+        const isDebitScheduled =
+          hasMandate && bill.amountKrw > 0 && bill.dueDate >= earliestDebitDate;
+        return { action: 'create', record: { contractId, issuedAt, isDebitScheduled, ...bill } };
+      }
+      if (stored.contractId !== contractId) {
+        const values = { text: bill.id, customerNo: stored.customerNo, startsOn: stored.startsOn };
+        return refuseRow('id', 'billOfAnotherContract', values);
+      }
+      return hasChanges(stored, bill)
+        ? { action: 'update', record: { ...stored, ...bill } }
+        : { action: 'skip' };
+    };
+  },
+
+  async applyStagedRows({ db, now }, columnNames) {
+    const assignments = columnNames
+      .filter((name) => !identifyingColumns.includes(name))
+      .map((name) => sql`${sql.ref(name)} = staged_rows.${sql.ref(name)}`);
+    // Locks in ID order, as payments do, so that the two cannot deadlock.
+    await sql`
+      insert into bill_revisions (bill_id, period, usage_m3, amount_krw, due_date, replaced_at)
+      select id, period, usage_m3, amount_krw, due_date, ${now} from bills
+      where id in (select id from staged_rows)
+      order by id
+      for no key update`.execute(db);
+    await sql`
+      update bills set ${sql.join(assignments)}
+      from staged_rows where staged_rows.id = bills.id`.execute(db);
+    // Cancelling a mandate while this import ran could not release the bills that it had not committed.
+    await sql`
+      update bills set is_debit_scheduled = false
+      from auto_debits
+      where auto_debits.state = 'cancelled' and auto_debits.updated_at >= ${now}
+        and bills.contract_id = auto_debits.contract_id and bills.issued_at = ${now}`.execute(db);
+  },
+};
