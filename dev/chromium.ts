@@ -1,4 +1,5 @@
 import which from 'which';
+import { PrerequisiteError } from './prerequisites.ts';
 
 const executableNames = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -8,7 +9,9 @@ export function getChromiumLaunchOptions(): { executablePath: string; args: stri
     process.env.CHROMIUM_PATH ??
     executableNames.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) {
-    throw new Error('Chromium was not found: install it, or set CHROMIUM_PATH to its executable.');
+    throw new PrerequisiteError(
+      'Chromium was not found: install it, or set CHROMIUM_PATH to its executable.',
+    );
   }
   return { executablePath, args: ['--disable-background-networking', '--disable-gpu'] };
 }

@@ -3,6 +3,7 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 import { connectDatabase } from '../apps/server/src/db/connection.ts';
 import { migrateDatabase } from '../apps/server/src/db/migrate.ts';
+import { explainDatabaseError } from './prerequisites.ts';
 
 /** Returns `DATABASE_URL` or the development default, optionally pointed at another database. */
 export function getDatabaseUrl(databaseName?: string): string {
@@ -18,9 +19,11 @@ export async function runMaintenanceQuery(
   values?: unknown[],
 ): Promise<pg.QueryResult> {
   const client = new pg.Client(getDatabaseUrl('postgres'));
-  await client.connect();
   try {
+    await client.connect();
     return await client.query(text, values);
+  } catch (error) {
+    throw explainDatabaseError(error as Error, getDatabaseUrl());
   } finally {
     await client.end();
   }

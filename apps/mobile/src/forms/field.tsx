@@ -4,15 +4,17 @@ import type { Control, FieldValues, Path } from 'react-hook-form';
 import { View } from 'react-native';
 import { Icon } from '../ui/icon';
 import { layout } from '../ui/layout';
+import { useScrollIntoView } from '../ui/scroll-area';
 import { Text } from '../ui/text';
 import { spacing } from '../ui/theme';
 import { useAnnouncement } from '../ui/use-announcement';
 
 export function FieldError({ message }: { message?: string }) {
   useAnnouncement(message);
+  const ref = useScrollIntoView(Boolean(message));
   if (!message) return null;
   return (
-    <View role="alert" style={[layout.row, { gap: spacing.small }]}>
+    <View ref={ref} role="alert" style={[layout.row, { gap: spacing.small }]}>
       <Icon icon={CircleAlert} color="danger" size={20} />
       <Text variant="caption" color="danger" isBold style={layout.fill}>
         {message}

@@ -1,12 +1,13 @@
 import { useFocusEffect } from 'expo-router';
 import { setStatusBarStyle } from 'expo-status-bar';
 import { type ReactNode, useCallback } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { buildSettings } from '../build-settings';
 import { setPageMetadata } from '../device/page-metadata';
 import { useLanguage } from '../i18n/language';
 import { layout } from './layout';
+import { ScrollArea } from './scroll-area';
 import { spacing, useColors } from './theme';
 
 export interface ScreenContentProps {
@@ -53,15 +54,10 @@ export function ScreenFrame({
     >
       <View style={{ height: insets.top, backgroundColor: colors[statusBarGround] }} />
       {toolbar}
-      {/* `tabIndex` lets a hardware keyboard scroll a screen that has no control in it. */}
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrollContent}
-      >
+      <ScrollArea resetKey={title}>
         {header}
         <View style={styles.content}>{children}</View>
-      </ScrollView>
+      </ScrollArea>
       {footer ? <View style={[styles.footer, { borderColor: colors.rule }]}>{footer}</View> : null}
       <View style={{ height: insets.bottom }} />
     </KeyboardAvoidingView>
@@ -69,7 +65,6 @@ export function ScreenFrame({
 }
 
 const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, padding: spacing.gutter, gap: spacing.gutter },
   footer: {
     paddingHorizontal: spacing.gutter,

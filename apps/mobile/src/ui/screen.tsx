@@ -1,7 +1,8 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { Icon } from './icon';
 import { Column, layout } from './layout';
 import { type ScreenContentProps, ScreenFrame } from './screen-frame';
@@ -25,14 +26,26 @@ interface ScreenProps extends ScreenContentProps {
   onBack?: () => void;
 }
 
-export function Screen({ subtitle, onBack = goBack, ...props }: ScreenProps) {
+export function Screen({ subtitle, onBack, ...props }: ScreenProps) {
   const { t } = useTranslation();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack || Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
+
   return (
     <ScreenFrame
       {...props}
       statusBarGround="background"
       toolbar={
-        <Touchable onPress={onBack} style={[layout.row, styles.backButton]}>
+        <Touchable onPress={onBack ?? goBack} style={[layout.row, styles.backButton]}>
           <Icon icon={ArrowLeft} />
           <Text isBold maxScale={1.5}>
             {t('back')}

@@ -34,6 +34,10 @@ const priority = z.discriminatedUnion('kind', [
 
 const home = z.object({
   priority,
+  unseenPaymentId: z
+    .uuid()
+    .nullable()
+    .describe('A payment of the caller that is pending, or whose receipt they have not seen'),
   links: z
     .array(link.extend({ priorityKind: z.enum(priorityKinds) }))
     .describe("All of the caller's numbers"),

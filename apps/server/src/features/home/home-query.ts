@@ -3,6 +3,7 @@ import type { CalendarDate } from '@city-gas/rules/calendar';
 import { prepareHouseholdQuery } from '../../http/household-query.ts';
 import { BILL_TUPLE_SQL, type BillTuple } from '../bills/bill-tuple.ts';
 import type { LinkRow } from '../links/queries.ts';
+import { UNSEEN_PAYMENT_ID_SQL } from '../pay/unseen-payment.ts';
 
 export interface HomeLinkRow extends Omit<LinkRow, 'hasOwedBills'> {
   readingStartDay: number | null;
@@ -20,10 +21,12 @@ export interface HomeLinkRow extends Omit<LinkRow, 'hasOwedBills'> {
  */
 export const homeQuery = prepareHouseholdQuery<{
   defaultCustomerNo: string | null;
+  unseenPaymentId: string | null;
   linkRows: HomeLinkRow[];
 }>(
   'home',
   `(select default_customer_no from users where users.id = sessions.user_id) as "defaultCustomerNo",
+   ${UNSEEN_PAYMENT_ID_SQL} as "unseenPaymentId",
    (select json_agg(link_row) from (
       select
         own.customer_no as "customerNo", own.nickname, own.linked_at as "linkedAt",

@@ -48,6 +48,7 @@ export function addHomeRoutes(router: Router): void {
     if (!requestedEntry) throw new RequestError('notLinked');
     return {
       priority: requestedEntry.priority,
+      unseenPaymentId: result.unseenPaymentId,
       links: entries.map(({ link, priority }) => ({ ...link, priorityKind: priority.kind })),
     };
   });

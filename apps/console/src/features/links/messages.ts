@@ -1,0 +1,38 @@
+import { defineMessages } from '../../i18n/messages.ts';
+
+export const messages = defineMessages({
+  ko: {
+    title: '연결 신고',
+    description: '가족이 모르는 사람이라고 신고한 연결입니다. 납부자에게 확인한 뒤 처리하세요.',
+    empty: '신고가 없습니다.',
+    states: { received: '접수', removed: '해제·차단', dismissed: '문제없음' },
+    createdAt: '신고 일시',
+    customerNo: '고객번호',
+    reported: '신고된 사용자',
+    reporter: '신고한 사용자',
+    actions: '처리',
+    remove: '해제하고 차단',
+    removeTitle: '연결을 해제할까요?',
+    removeDescription: '이 사용자는 신고를 문제없음으로 바꾸기 전까지 다시 연결할 수 없습니다.',
+    removed: '연결을 해제했습니다.',
+    dismiss: '문제없음',
+    dismissed: '문제없음으로 처리했습니다.',
+  },
+  en: {
+    title: 'Reported links',
+    description: 'Links that a household reported as a stranger’s. Check with the payer first.',
+    empty: 'No reports.',
+    states: { received: 'Received', removed: 'Removed', dismissed: 'Dismissed' },
+    createdAt: 'Reported at',
+    customerNo: 'Customer number',
+    reported: 'Reported user',
+    reporter: 'Reported by',
+    actions: 'Actions',
+    remove: 'Remove and block',
+    removeTitle: 'Remove this link?',
+    removeDescription: 'This user cannot link the number again until the report is dismissed.',
+    removed: 'Link removed.',
+    dismiss: 'Dismiss',
+    dismissed: 'Report dismissed.',
+  },
+});

@@ -1,0 +1,84 @@
+import { addDays, getSeoulInstant } from '@city-gas/rules/calendar';
+import { hashPassword } from '../../apps/server/src/features/accounts/passwords.ts';
+import { postLedgerEntries } from '../../apps/server/src/features/ledger/post-entries.ts';
+import { linkContract } from '../../apps/server/src/features/links/link-contract.ts';
+import type { OperationContext } from '../../apps/server/src/http/route-context.ts';
+import { buildSampleBills } from './bills.ts';
+import {
+  SAMPLE_PASSWORD,
+  sampleAccounts,
+  type SampleHousehold,
+  sampleHouseholds,
+} from './households.ts';
+
+const OVERPAYMENT_KRW = 20_000;
+
+async function loadHousehold({ db, today }: OperationContext, household: SampleHousehold) {
+  const { customerNo, payerName, region, street, lastReadDaysAgo, unpaidBillCount } = household;
+  const lastReadOn = addDays(today, -lastReadDaysAgo);
+  const meterNo = `G4-${customerNo.slice(-6)}`;
+  const { id: contractId } = await db
+    .insertInto('contracts')
+    .values({
+      customerNo,
+      payerName,
+      region,
+      address: `전남광주통합특별시 ${street}`,
+      startsOn: addDays(today, -1500),
+      meterNo,
+      readingStartDay: Number(addDays(lastReadOn, -7).slice(-2)),
+      readingEndDay: Number(lastReadOn.slice(-2)),
+      inspectionDueOn: addDays(today, 20 + lastReadDaysAgo * 5),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+  const bills = buildSampleBills(household, lastReadOn);
+  await db
+    .insertInto('bills')
+    .values(bills.map((bill) => ({ ...bill, contractId, meterNo })))
+    .execute();
+  const paidBills = bills.slice(0, bills.length - unpaidBillCount);
+  const overpaidBill = household === sampleHouseholds.credit ? paidBills.at(-1) : undefined;
+  await postLedgerEntries(
+    db,
+    paidBills.map((bill) => ({
+      billId: bill.id,
+      kind: 'bankCounter',
+      amountKrw: bill.amountKrw + (bill === overpaidBill ? OVERPAYMENT_KRW : 0),
+      reference: `R-${bill.id}`,
+      receivedAt: getSeoulInstant(addDays(bill.usageEndsOn, 9), '11:20'),
+    })),
+  );
+}
+
+export function findSampleContract({ db }: OperationContext, { customerNo }: SampleHousehold) {
+  return db
+    .selectFrom('contracts')
+    .select(['id', 'customerNo', 'region', 'address'])
+    .where('customerNo', '=', customerNo)
+    .executeTakeFirstOrThrow();
+}
+
+export async function loadSampleCustomers(context: OperationContext): Promise<void> {
+  for (const household of Object.values(sampleHouseholds)) await loadHousehold(context, household);
+
+  const passwordHash = await hashPassword(SAMPLE_PASSWORD);
+  for (const { loginId, source, name, phone, households } of sampleAccounts) {
+    const user = await context.db
+      .insertInto('users')
+      .values({
+        loginId,
+        source,
+        name,
+        phone,
+        passwordHash: source === 'app' ? passwordHash : null,
+        createdAt: context.now,
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    for (const household of households) {
+      await linkContract(context, user.id, await findSampleContract(context, household));
+    }
+  }
+}

@@ -1,0 +1,44 @@
+import { getSeoulDate } from '@city-gas/rules/calendar';
+import type { DevContext } from '../context.ts';
+import { submitSampleActivity } from './activity.ts';
+import { sampleCentres } from './centres.ts';
+import { loadSampleCustomers } from './customers.ts';
+import { SAMPLE_PASSWORD, sampleAccounts } from './households.ts';
+import { loadSampleNotices } from './notices.ts';
+import { loadSampleRequest } from './requests.ts';
+import { loadSampleStaff } from './staff.ts';
+import { loadSampleVisits } from './visits.ts';
+
+/** Loads the sample data if the database has no accounts yet. The server must be listening. */
+export async function loadSampleData({ services, standIns }: DevContext): Promise<void> {
+  // The stand-in website keeps its accounts in memory, so they are added at every start.
+  for (const { source, loginId, name, phone } of sampleAccounts) {
+    if (source === 'website')
+      standIns.authService.addAccount({ loginId, name, phone, password: SAMPLE_PASSWORD });
+  }
+
+  const { db } = services;
+  const existingAccount = await db
+    .selectFrom('users')
+    .select('id')
+    .unionAll(db.selectFrom('staff').select('id'))
+    .limit(1)
+    .executeTakeFirst();
+  if (existingAccount) return;
+
+  const now = services.clock.now();
+  const context = { services, db, now, today: getSeoulDate(now) };
+  await db.transaction().execute(async (transaction) => {
+    await transaction.insertInto('centres').values(sampleCentres).execute();
+    for (const loadSample of [
+      loadSampleStaff,
+      loadSampleNotices,
+      loadSampleCustomers,
+      loadSampleVisits,
+      loadSampleRequest,
+    ]) {
+      await loadSample({ ...context, db: transaction });
+    }
+  });
+  await submitSampleActivity(context);
+}
