@@ -1,0 +1,62 @@
+import { expect } from 'vitest';
+import {
+  createHousehold,
+  createLink,
+  createOfficeClient,
+  createUser,
+} from '../../support/factories.ts';
+import { test } from '../../support/server-test.ts';
+
+async function reportStranger(server) {
+  const { api, params, contract } = await createHousehold(server);
+  const stranger = await createUser(server, { name: '김영희' });
+  await createLink(server, stranger, contract);
+  const { items } = await api('GET /customers/:no/members', { params });
+  await api('POST /customers/:no/members/:id/report', {
+    params: { ...params, id: items.find((member) => !member.isSelf).id },
+  });
+  const office = await createOfficeClient(server, 'billing');
+  const [report] = (await office('GET /office/link-reports', { query: {} })).items;
+  const decideReport = (state, version) =>
+    office('PATCH /office/link-reports/:id', {
+      params: { id: report.id },
+      body: { state, version },
+    });
+  const linkAgain = () =>
+    stranger.api('POST /links', {
+      body: { customerNo: contract.customerNo, payerName: contract.payerName },
+    });
+  return { params, stranger, decideReport, linkAgain };
+}
+
+test('a reported user is not told of the report', async ({ server }) => {
+  const { params, stranger } = await reportStranger(server);
+
+  const { items } = await stranger.api('GET /customers/:no/members', { params });
+
+  expect(items.map((member) => member.isReported)).toEqual([false, false]);
+});
+
+test('a removed stranger cannot link again', async ({ server }) => {
+  const { decideReport, linkAgain } = await reportStranger(server);
+
+  await decideReport('removed', 1);
+
+  await expect(linkAgain()).rejects.toMatchObject({ code: 'linkBlocked' });
+});
+
+test('dismissing the report lifts the block', async ({ server }) => {
+  const { params, decideReport, linkAgain } = await reportStranger(server);
+  await decideReport('removed', 1);
+
+  await decideReport('dismissed', 2);
+
+  await expect(linkAgain()).resolves.toMatchObject({ customerNo: params.no });
+});
+
+test('the second of two decisions on one report is refused', async ({ server }) => {
+  const { decideReport } = await reportStranger(server);
+  await decideReport('removed', 1);
+
+  await expect(decideReport('dismissed', 1)).rejects.toMatchObject({ code: 'versionConflict' });
+});
