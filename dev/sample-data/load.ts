@@ -4,7 +4,7 @@ import { submitSampleActivity } from './activity.ts';
 import { sampleCentres } from './centres.ts';
 import { loadSampleCustomers } from './customers.ts';
 import { SAMPLE_PASSWORD, sampleAccounts } from './households.ts';
-import { loadSampleNotices } from './notices.ts';
+import { loadSampleNotices, loadSampleTerms } from './notices.ts';
 import { loadSampleRequest } from './requests.ts';
 import { loadSampleStaff } from './staff.ts';
 import { loadSampleVisits } from './visits.ts';
@@ -30,8 +30,9 @@ export async function loadSampleData({ services, standIns }: DevContext): Promis
   const context = { services, db, now, today: getSeoulDate(now) };
   await db.transaction().execute(async (transaction) => {
     await transaction.insertInto('centres').values(sampleCentres).execute();
+    await loadSampleStaff({ ...services, db: transaction });
     for (const loadSample of [
-      loadSampleStaff,
+      loadSampleTerms,
       loadSampleNotices,
       loadSampleCustomers,
       loadSampleVisits,

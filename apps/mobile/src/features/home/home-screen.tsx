@@ -10,6 +10,7 @@ import { Column } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Text } from '../../ui/text';
 import { cacheLinks, useLinks, useSelectedLink } from '../links/queries';
+import { UnseenPayment } from '../pay/unseen-payment';
 import { HomeToolbar } from './home-toolbar';
 import { NumberSwitcher } from './number-switcher';
 import { PriorityCard } from './priority-card';
@@ -29,7 +30,14 @@ function LinkedFaceplate({ link }: { link: Link }) {
   return (
     <>
       <NumberSwitcher selectedLink={link} homeLinks={data?.links ?? []} />
-      <QueryView query={home}>{({ priority }) => <PriorityCard priority={priority} />}</QueryView>
+      <QueryView query={home}>
+        {({ priority, unseenPaymentId }) => (
+          <>
+            {unseenPaymentId && <UnseenPayment paymentId={unseenPaymentId} />}
+            <PriorityCard priority={priority} />
+          </>
+        )}
+      </QueryView>
     </>
   );
 }

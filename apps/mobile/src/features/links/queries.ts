@@ -7,9 +7,11 @@ import { useSession } from '../../session';
 
 function removeUnlinkedData(links: Link[]): void {
   queryClient.removeQueries({
-    predicate({ queryKey }) {
-      const customerNo = (queryKey[1] as { params?: { no?: string } } | undefined)?.params?.no;
-      return customerNo !== undefined && !links.some((link) => link.customerNo === customerNo);
+    predicate({ queryKey, state }) {
+      const request = queryKey[1] as { params?: { no?: string } } | undefined;
+      const response = state.data as { customerNo?: string | null } | null | undefined;
+      const customerNo = request?.params?.no ?? response?.customerNo;
+      return Boolean(customerNo) && !links.some((link) => link.customerNo === customerNo);
     },
   });
 }
