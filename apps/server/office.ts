@@ -2,6 +2,8 @@ import { Command } from 'commander';
 import { CommandError, exitCodes } from './commands/command-error.ts';
 import { addExportCommand } from './commands/export.ts';
 import { addImportCommand } from './commands/import.ts';
+import { addKakaoTemplatesCommand } from './commands/kakao-templates.ts';
+import { addRotateKeyCommand } from './commands/rotate-key.ts';
 import { RequestError } from './src/http/request-error.ts';
 
 /** Prints `error` and returns the exit code. */
@@ -30,6 +32,8 @@ const program = new Command('npm run office --')
 
 addImportCommand(program);
 addExportCommand(program);
+addRotateKeyCommand(program);
+addKakaoTemplatesCommand(program);
 
 try {
   await program.parseAsync();
