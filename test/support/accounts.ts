@@ -1,5 +1,6 @@
 import type { RequestOf } from '@city-gas/contract/types';
 import { CODE_RESEND_SECONDS, type VerificationPurpose } from '@city-gas/rules/accounts';
+import type { Page } from '@playwright/test';
 import type { InboxMessage } from '../../dev/stand-ins/senders.ts';
 import { createTerms } from './notices.ts';
 import { advanceClock } from './payments.ts';
@@ -79,4 +80,35 @@ export async function signIn(
 ) {
   const { token } = await server.api('POST /auth/login', { body: { loginId, password } });
   return server.createClient(token);
+}
+
+/** Completes the phone number and code screens in English. `readCode` runs once the code is queued. */
+export async function verifyPhoneInBrowser(
+  page: Page,
+  phone: string,
+  readCode: (phone: string) => Promise<string>,
+) {
+  await page.getByRole('textbox', { name: 'Mobile number' }).fill(phone);
+  await page.getByRole('button', { name: 'Send the code' }).click();
+  const codeInput = page.getByRole('textbox', { name: 'Code' });
+  await codeInput.waitFor();
+  await codeInput.fill(await readCode(phone));
+  await page.getByRole('button', { name: 'Confirm the code' }).click();
+}
+
+/** Goes from Sign in to the screen that links a first number, in English. Terms must be published. */
+export async function signUpInBrowser(
+  page: Page,
+  readCode: (phone: string) => Promise<string>,
+  account = newAccount,
+) {
+  await page.getByRole('button', { name: 'Sign up' }).click();
+  await page.getByRole('checkbox', { name: 'Agree to all' }).click();
+  await page.getByRole('button', { name: 'Agree and continue' }).click();
+  await verifyPhoneInBrowser(page, account.phone, readCode);
+  await page.getByRole('textbox', { name: 'Name' }).fill(account.name);
+  await page.getByRole('textbox', { name: 'ID' }).fill(account.loginId);
+  await page.getByRole('textbox', { name: 'Password' }).fill(account.password);
+  await page.getByRole('button', { name: 'Create my account' }).click();
+  await page.waitForURL('**/links/new?onboarding=1');
 }

@@ -96,7 +96,7 @@ const ko = {
 };
 
 const en: typeof ko = {
-  title: 'Account',
+  title: 'My account',
   name: 'Name',
   loginId: 'ID',
   loginIdOf: { app: 'ID', website: 'Website ID' },

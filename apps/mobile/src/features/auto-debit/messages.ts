@@ -81,7 +81,7 @@ const en: typeof ko = {
   },
   form: {
     title: 'Apply for auto-debit',
-    birthDate: "Holder's date of birth",
+    birthDate: 'Holder’s date of birth',
     birthDateHint: 'Year, month and day, such as 19540315',
     consent: 'I have read them, and agree to debits from this account.',
     submit: 'Apply with this account',
