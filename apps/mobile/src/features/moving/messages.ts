@@ -1,5 +1,117 @@
-const ko = { errors: {} };
+const ko = {
+  title: '이사',
+  book: '이사 예약하기',
+  bookAnother: '다른 이사 예약하기',
+  intro: {
+    subtitle: '떠나는 집과 새집의 방문을 한 번에 예약하세요. 마지막 요금까지 여기서 챙겨 드려요.',
+    finalReading: '기사가 가스를 막고 계량기를 확인해요',
+    finalBill: '이사 날까지 쓴 만큼만 내요',
+    autoDebit: '전출이 끝나면 알아서 해지돼요',
+    newNumber: '전입이 끝나면 앱에 연결돼요',
+  },
+  form: {
+    moveOutTime: '떠나는 집에는 언제 갈까요?',
+    moveInTime: '새집에는 언제 갈까요?',
+    moveOutSummary: '전출 방문: {{time}}',
+    elsewhere: '여기에 없는 지역이에요',
+    elsewhereNotice: '새집의 가스는 그 지역 도시가스 회사에 따로 신청해 주세요.',
+    oldHome: '떠나는 집',
+    newHome: '새집',
+    newAddress: '새집 주소',
+    moveOutNote: '전출 기사에게 남길 말 (선택)',
+    moveInNote: '전입 기사에게 남길 말 (선택)',
+    submitBoth: '전출·전입 함께 예약하기',
+    submitMoveOut: '전출 예약하기',
+    booked: '이사를 예약했어요.',
+  },
+  progress: '{{total}}가지 중 {{done}}가지 끝났어요',
+  statuses: { waiting: '대기', actionNeeded: '할 일', done: '완료' },
+  finalReading: {
+    title: '마지막 검침',
+    waiting: '전출 방문 때 기사가 계량기를 확인해요.',
+    done: '기사가 확인한 지침이에요.',
+  },
+  finalBill: {
+    title: '마지막 요금 납부',
+    waiting: '마지막 검침 뒤에 요금이 나오면 알려 드릴게요.',
+    actionNeeded: '떠난 집에 {{amount}}이 남아 있어요.',
+    done: '떠난 집의 요금을 모두 냈어요.',
+    action: '남은 요금 납부하기',
+  },
+  autoDebit: {
+    title: '자동이체 해지',
+    waiting: '전출 방문이 끝나면 알아서 해지돼요.',
+    actionNeeded: '떠난 집에 자동이체가 남아 있어요.',
+    done: '떠나는 집에 남은 자동이체가 없어요.',
+    action: '자동이체 해지하러 가기',
+  },
+  newNumber: {
+    title: '새 고객번호 연결',
+    waiting: '전입 방문이 끝나면 앱에 연결해 드려요.',
+    actionNeeded: '새 고객번호는 {{customerNo}}번이에요. 쓰지 않는 번호를 해제한 뒤 연결해 주세요.',
+    done: '새 고객번호 {{customerNo}}번을 연결했어요.',
+    action: '고객번호 관리로 가기',
+  },
+  errors: {},
+};
 
-const en: typeof ko = { errors: {} };
+const en: typeof ko = {
+  title: 'Moving home',
+  book: 'Book a move',
+  bookAnother: 'Book another move',
+  intro: {
+    subtitle:
+      'Book the visits to your old and new home together, then follow the move here to the last bill.',
+    finalReading: 'We shut off the gas and read the meter',
+    finalBill: 'You pay only up to the day you leave',
+    autoDebit: 'It ends by itself after the move-out',
+    newNumber: 'It appears in the app after the move-in',
+  },
+  form: {
+    moveOutTime: 'When are you moving out?',
+    moveInTime: 'When are you moving in?',
+    moveOutSummary: 'Move-out: {{time}}',
+    elsewhere: 'Somewhere else',
+    elsewhereNotice: 'For your new home, book a move-in with the gas supplier of that area.',
+    oldHome: 'Old home',
+    newHome: 'New home',
+    newAddress: 'New address',
+    moveOutNote: 'Note for the move-out (optional)',
+    moveInNote: 'Note for the move-in (optional)',
+    submitBoth: 'Book both visits',
+    submitMoveOut: 'Book the move-out',
+    booked: 'Your move is booked.',
+  },
+  progress: '{{done}} of {{total}} steps done',
+  statuses: { waiting: 'Waiting', actionNeeded: 'To do', done: 'Done' },
+  finalReading: {
+    title: 'Final reading',
+    waiting: 'The technician reads the meter at the move-out visit.',
+    done: 'The technician took this reading.',
+  },
+  finalBill: {
+    title: 'Final bill',
+    waiting: 'We will tell you when it is issued, after the final reading.',
+    actionNeeded: '{{amount}} is left to pay for your old home.',
+    done: 'Your old home is paid up.',
+    action: 'Pay what is left',
+  },
+  autoDebit: {
+    title: 'Auto-debit ended',
+    waiting: 'It ends by itself after the move-out visit.',
+    actionNeeded: 'Your old home still has auto-debit.',
+    done: 'Your old home has no auto-debit.',
+    action: 'Go to auto-debit',
+  },
+  newNumber: {
+    title: 'New number linked',
+    waiting: 'We link it for you after the move-in visit.',
+    actionNeeded:
+      'Your new number is {{customerNo}}. Remove a number that you no longer use, then link it.',
+    done: 'Your new number, {{customerNo}}, is linked.',
+    action: 'Go to customer numbers',
+  },
+  errors: {},
+};
 
 export const movingMessages = { ko, en };

@@ -1,5 +1,205 @@
-const ko = { errors: {} };
+const ko = {
+  title: '방문 예약',
+  book: '방문 예약하기',
+  history: '지난 예약',
+  empty: {
+    title: '예정된 방문이 없어요',
+    message: '이사, 안전점검, 공급중지와 재개를 예약할 수 있어요.',
+  },
+  chooseType: '어떤 방문이 필요하세요?',
+  moving: { title: '이사 (전출과 전입)', subtitle: '두 집의 방문을 한 번에 예약해요' },
+  types: {
+    moveIn: '이사 온 집에 가스를 연결해요',
+    moveOut: '떠나는 집의 가스를 막고 정산해요',
+    safetyCheck: '가스가 새는 곳이 없는지 살펴요',
+    supplyStop: '집을 오래 비울 때 가스를 막아요',
+    supplyRestart: '막아 둔 가스를 다시 열어요',
+  },
+  next: '다음',
+  switchNumber: '홈에서 다른 고객번호를 고른 뒤 예약해 주세요.',
+  area: { question: '이사 갈 집은 어느 지역인가요?', choose: '지역을 골라 주세요' },
+  time: {
+    question: '언제 방문할까요?',
+    date: '날짜',
+    slot: '{{date}} 방문 시간',
+    chooseDate: '날짜를 골라 주세요',
+    next: '{{time}} 선택',
+    full: '예약 마감',
+    closed: '방문 없는 날',
+    legend: '줄이 그어진 날은 쉬는 날이거나 예약이 다 찬 날이에요.',
+    noFreeDay: '지금은 예약할 수 있는 날이 없어요. 고객센터로 전화해 주세요.',
+  },
+  details: {
+    question: '내용을 확인해 주세요',
+    address: '주소',
+    addressHint: '도로명 주소와 동·호수',
+    restartAddressHint: '고객번호에 등록된 주소와 같아야 해요',
+    note: '기사에게 남길 말 (선택)',
+    submit: '{{type}} 예약하기',
+    booked: '방문을 예약했어요.',
+  },
+  cutoff: {
+    notice: '{{date}} {{time}}까지 앱에서 바꾸거나 취소할 수 있어요.',
+    passed: '앱에서 바꿀 수 있는 시간이 지났어요. 변경이나 취소는 고객센터로 전화해 주세요.',
+    warningTitle: '예약하면 앱에서 바꿀 수 없어요',
+    warningMessage: '변경과 취소는 방문 전날 17:00까지예요. 그 뒤에는 고객센터로 전화해야 해요.',
+    warningConfirm: '그래도 예약하기',
+  },
+  states: {
+    requested: '예약이 접수됐어요. 고객센터가 확정하면 알려 드릴게요.',
+    changed: '일정이 바뀌었어요. 고객센터가 확정하면 알려 드릴게요.',
+    confirmed: '방문 시간에 집에 계셔 주세요.',
+    done: '방문을 마쳤어요.',
+    cancelled: '취소된 예약이에요.',
+  },
+  note: '남긴 말',
+  cancelReason: '취소 사유',
+  handoverReading: '방문 때 지침',
+  newCustomerNo: '새 고객번호',
+  linkNewNumber: '새 고객번호 연결하기',
+  addToCalendar: '내 달력에 추가',
+  technician: {
+    title: '방문하는 기사',
+    staffNo: '사번 {{staffNo}}',
+    summary: '기사 {{name}} · 사번 {{staffNo}}',
+    advice:
+      '문을 열기 전에 사원증의 이름과 사번이 같은지 확인하세요. 다르면 문을 열지 말고 고객센터로 전화해 주세요.',
+    unassigned: '기사가 정해지면 이름과 사번을 알려 드릴게요.',
+  },
+  change: {
+    button: '변경',
+    title: '언제로 바꿀까요?',
+    current: '지금 예약: {{time}}',
+    submit: '{{time}}에 방문받기',
+    changed: '방문 일정을 바꿨어요.',
+  },
+  cancel: {
+    button: '취소',
+    title: '예약을 취소할까요?',
+    confirm: '예약 취소하기',
+    keep: '그대로 두기',
+    cancelled: '예약을 취소했어요.',
+  },
+  errors: {
+    visitDateOutOfRange: '내일부터 {{maxDays}}일 안의 날짜를 골라 주세요.',
+    addressMismatch: '고객번호에 등록된 주소와 달라요. 고지서의 주소를 입력해 주세요.',
+    addressInOtherRegion:
+      '고른 지역의 주소가 아니에요. 주소를 고치거나 뒤로 가서 지역을 바꿔 주세요.',
+    dayClosed: '그날은 방문하지 않아요. 다른 날을 골라 주세요.',
+    slotFull: '그 시간은 예약이 다 찼어요. 다른 시간을 골라 주세요.',
+    changeCutoffPassed: '방문 전날 17:00가 지났어요. 고객센터로 전화해 주세요.',
+    visitClosed: '이미 끝났거나 취소된 방문이에요.',
+    visitNotConfirmed: '방문이 확정된 뒤에 달력에 추가할 수 있어요.',
+    visitLimitReached:
+      '예약은 한 번에 {{maxCount}}건까지예요. 필요 없는 예약을 먼저 취소해 주세요.',
+    moveInLimitReached:
+      '전입 예약은 한 번에 {{maxCount}}건까지예요. 필요 없는 예약을 먼저 취소해 주세요.',
+    moveOutAlreadyBooked: '이 집은 이미 전출이 예약되어 있어요. 방문 예약에서 확인해 주세요.',
+  },
+};
 
-const en: typeof ko = { errors: {} };
+const en: typeof ko = {
+  title: 'Visits',
+  book: 'Book a visit',
+  history: 'Past bookings',
+  empty: {
+    title: 'No upcoming visits',
+    message: 'You can book a move, a safety check, or a supply stop or restart.',
+  },
+  chooseType: 'What is the visit for?',
+  moving: { title: 'Moving home', subtitle: 'Book both homes in one go' },
+  types: {
+    moveIn: 'Connect the gas in your new home',
+    moveOut: 'Shut off the gas and settle up',
+    safetyCheck: 'Check pipes and appliances for leaks',
+    supplyStop: 'Shut off the gas while you are away',
+    supplyRestart: 'Turn the gas back on',
+  },
+  next: 'Next',
+  switchNumber: 'Choose another customer number on Home, then book.',
+  area: { question: 'Where is your new home?', choose: 'Choose an area' },
+  time: {
+    question: 'When should we come?',
+    date: 'Date',
+    slot: 'Time on {{date}}',
+    chooseDate: 'Choose a day',
+    next: 'Choose {{time}}',
+    full: 'Fully booked',
+    closed: 'No visits',
+    legend: 'Days that are crossed out are closed or fully booked.',
+    noFreeDay: 'No day is free at the moment. Please call the service centre.',
+  },
+  details: {
+    question: 'Check the details',
+    address: 'Address',
+    addressHint: 'Street address, with building and unit',
+    restartAddressHint: 'It must match the address of the customer number',
+    note: 'Note for the technician (optional)',
+    submit: 'Book this visit',
+    booked: 'Your visit is booked.',
+  },
+  cutoff: {
+    notice: 'You can change or cancel in the app until {{time}} on {{date}}.',
+    passed:
+      'It is too late to change this in the app. To change or cancel, call the service centre.',
+    warningTitle: 'You cannot change this later',
+    warningMessage:
+      'Changes close at 17:00 on the day before a visit. After that you have to call the service centre.',
+    warningConfirm: 'Book anyway',
+  },
+  states: {
+    requested: 'We have your booking, and will tell you when it is confirmed.',
+    changed: 'We have the new time, and will tell you when it is confirmed.',
+    confirmed: 'Please be at home during these hours.',
+    done: 'This visit has taken place.',
+    cancelled: 'This booking was cancelled.',
+  },
+  note: 'Note',
+  cancelReason: 'Reason',
+  handoverReading: 'Meter reading',
+  newCustomerNo: 'New customer number',
+  linkNewNumber: 'Link the new number',
+  addToCalendar: 'Add to my calendar',
+  technician: {
+    title: 'Who is at the door',
+    staffNo: 'Staff no. {{staffNo}}',
+    summary: 'Technician {{name}} · Staff no. {{staffNo}}',
+    advice:
+      'Before you open the door, check that their staff card shows this name and number. If it does not, keep the door shut and call the service centre.',
+    unassigned: 'We will tell you the technician’s name and staff number once one is assigned.',
+  },
+  change: {
+    button: 'Change',
+    title: 'Choose a new time',
+    current: 'Now booked: {{time}}',
+    submit: 'Change to {{time}}',
+    changed: 'Your visit has a new time.',
+  },
+  cancel: {
+    button: 'Cancel',
+    title: 'Cancel this visit?',
+    confirm: 'Cancel the visit',
+    keep: 'Keep it',
+    cancelled: 'Your visit is cancelled.',
+  },
+  errors: {
+    visitDateOutOfRange: 'Choose a day from tomorrow to {{maxDays}} days ahead.',
+    addressMismatch: 'This is not the address of the customer number. Enter the one on your bill.',
+    addressInOtherRegion:
+      'This address is in another area. Correct it, or go back and change the area.',
+    dayClosed: 'We make no visits on that day. Please choose another.',
+    slotFull: 'That time is now fully booked. Please choose another.',
+    changeCutoffPassed:
+      'It is past 17:00 on the day before the visit. Please call the service centre.',
+    visitClosed: 'This visit is already done or cancelled.',
+    visitNotConfirmed: 'You can add the visit to your calendar once it is confirmed.',
+    visitLimitReached:
+      'You can have {{maxCount}} upcoming visits. Cancel one that you do not need first.',
+    moveInLimitReached:
+      'You can have {{maxCount}} upcoming move-ins. Cancel one that you do not need first.',
+    moveOutAlreadyBooked:
+      'A move-out is already booked for this home. You can find it under Visits.',
+  },
+};
 
 export const visitsMessages = { ko, en };

@@ -1,0 +1,1 @@
+export { MovingScreen as default } from '../../../features/moving/moving-screen';

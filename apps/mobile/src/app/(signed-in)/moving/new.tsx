@@ -1,0 +1,1 @@
+export { NewMoveScreen as default } from '../../../features/moving/new-move-screen';

@@ -1,0 +1,1 @@
+export { ChangeVisitScreen as default } from '../../../../features/visits/change-visit-screen';

@@ -1,0 +1,72 @@
+import type { Centre } from '@city-gas/contract/features/centres';
+import type { Region } from '@city-gas/rules/regions';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../api/use-api-query';
+import { SelectField } from '../../forms/select-field';
+import { useAppForm } from '../../forms/use-app-form';
+import { useIsSignedIn } from '../../session';
+import { Banner } from '../../ui/banner';
+import { CallButton, EmergencyCallButton } from '../../ui/call-button';
+import { Column, Panel, Section } from '../../ui/layout';
+import { QueryView } from '../../ui/query-view';
+import { DetailRow } from '../../ui/rows';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useSelectedLink } from '../links/queries';
+import { CentreCallButton } from './centre-call-button';
+import { useRegionChoices } from './use-region-choices';
+
+function CentreDetails({ centre }: { centre?: Centre }) {
+  const { t } = useTranslation('centres');
+  if (!centre) return <Banner message={t('errors.centreMissing')} />;
+  return (
+    <Column>
+      <Panel>
+        <Text variant="heading" headingLevel={2}>
+          {centre.name}
+        </Text>
+        <DetailRow label={t('hours')} value={centre.hours} />
+      </Panel>
+      <CentreCallButton centre={centre} />
+    </Column>
+  );
+}
+
+function CentreFinder({ initialRegion }: { initialRegion: Region | null }) {
+  const { t } = useTranslation('centres');
+  const choices = useRegionChoices();
+  const query = useApiQuery('GET /centres', {}, { isPersisted: true });
+  const form = useAppForm({
+    defaultValues: { region: initialRegion },
+    schemas: {},
+    confirmsDiscard: false,
+  });
+  const region = form.watch('region');
+  return (
+    <Screen title={t('title')} subtitle={t('subtitle')}>
+      <QueryView query={query}>
+        {({ items, callCentrePhone }) => (
+          <>
+            <SelectField form={form} name="region" label={t('area')} choices={choices} />
+            {region && <CentreDetails centre={items.find((centre) => centre.region === region)} />}
+            <Section title={t('callCentre.title')}>
+              <Text color="textMuted">{t('callCentre.message')}</Text>
+              <CallButton label={t('callCentre.call')} phone={callCentrePhone} />
+            </Section>
+          </>
+        )}
+      </QueryView>
+      <EmergencyCallButton />
+    </Screen>
+  );
+}
+
+/** Starts on the area of the selected customer number. */
+function SignedInCentreFinder() {
+  const region = useSelectedLink()?.region ?? null;
+  return <CentreFinder key={region} initialRegion={region} />;
+}
+
+export function CentresScreen() {
+  return useIsSignedIn() ? <SignedInCentreFinder /> : <CentreFinder initialRegion={null} />;
+}

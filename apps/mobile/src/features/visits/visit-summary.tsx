@@ -1,0 +1,58 @@
+import type { Visit } from '@city-gas/contract/features/visits';
+import {
+  formatSlotHours,
+  formatVisitTime,
+  type VisitState,
+  visitStateNames,
+  type VisitTime,
+  type VisitType,
+  visitTypeNames,
+} from '@city-gas/rules/visits';
+import { router } from 'expo-router';
+import { useLanguage } from '../../i18n/language';
+import { Badge } from '../../ui/badge';
+import { Panel } from '../../ui/layout';
+import { DetailRow, ListRow } from '../../ui/rows';
+import { Text } from '../../ui/text';
+import type { Tone } from '../../ui/tones';
+
+const stateTones: Record<VisitState, Tone> = {
+  requested: 'warning',
+  changed: 'warning',
+  confirmed: 'success',
+  done: 'success',
+  cancelled: 'neutral',
+};
+
+export function VisitStateBadge({ state }: { state: VisitState }) {
+  const language = useLanguage();
+  return <Badge tone={stateTones[state]} label={visitStateNames[state][language]} />;
+}
+
+export function VisitPanel({
+  type,
+  address,
+  ...time
+}: VisitTime & { type: VisitType; address?: string }) {
+  const language = useLanguage();
+  return (
+    <Panel>
+      <Text variant="heading">{formatVisitTime(time, language)}</Text>
+      <DetailRow label={visitTypeNames[type][language]} value={formatSlotHours(time.slot)} />
+      {address ? <Text>{address}</Text> : null}
+    </Panel>
+  );
+}
+
+/** Opens the visit's screen. */
+export function VisitRow({ visit }: { visit: Visit }) {
+  const language = useLanguage();
+  return (
+    <ListRow
+      title={`${visitTypeNames[visit.type][language]} · ${formatVisitTime(visit, language)}`}
+      subtitle={visit.address}
+      badge={<VisitStateBadge state={visit.state} />}
+      onPress={() => router.push(`/visits/${visit.id}`)}
+    />
+  );
+}
