@@ -6,7 +6,6 @@ const settledMove: MoveFacts = {
   moveInState: 'done',
   hasFinalBill: true,
   owedKrw: 0,
-  payableKrw: 0,
   hasAutoDebit: false,
   isNewNumberLinked: true,
 };

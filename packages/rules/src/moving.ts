@@ -20,8 +20,6 @@ export interface MoveFacts {
   hasFinalBill: boolean;
   /** The total owed on the old contract. */
   owedKrw: number;
-  /** The part of `owedKrw` for which no debit is scheduled. */
-  payableKrw: number;
   hasAutoDebit: boolean;
   isNewNumberLinked: boolean;
 }
@@ -37,8 +35,7 @@ export function isFinalBill(
 
 function getFinalBillStatus(facts: MoveFacts): MoveStepStatus {
   if (facts.moveOutState !== 'done' || !facts.hasFinalBill) return 'waiting';
-  if (facts.payableKrw > 0) return 'actionNeeded';
-  return facts.owedKrw > 0 ? 'waiting' : 'done';
+  return facts.owedKrw > 0 ? 'actionNeeded' : 'done';
 }
 
 function getAutoDebitStatus(facts: MoveFacts): MoveStepStatus {

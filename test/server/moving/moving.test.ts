@@ -107,11 +107,6 @@ test.for([
   { name: 'an earlier bill', bill: { usageEndsOn: '2026-05-31' }, expected: 'waiting' },
   { name: 'an unpaid final bill', bill: { usageEndsOn: VISIT_DATE }, expected: 'actionNeeded' },
   {
-    name: 'a scheduled debit',
-    bill: { usageEndsOn: VISIT_DATE, isDebitScheduled: true },
-    expected: 'waiting',
-  },
-  {
     name: 'a paid final bill',
     bill: { usageEndsOn: VISIT_DATE, paidKrw: 38_120 },
     expected: 'done',

@@ -40,6 +40,7 @@ export function NewHomeFields({ form, time }: { form: BookingForm; time: VisitTi
           label={t('form.newAddress')}
           hint={t('visits:details.addressHint')}
           autoComplete="street-address"
+          submitBehavior="blurAndSubmit"
           multiline
         />
         <TextField form={form} name="note" label={t('form.moveInNote')} />

@@ -9,7 +9,6 @@ import { SubmitButton } from '../../forms/submit-button';
 import { TextField } from '../../forms/text-field';
 import { useLanguage } from '../../i18n/language';
 import { Screen } from '../../ui/screen';
-import { toast } from '../../ui/toast';
 import { getLinkLabel, getLinkName } from '../links/link-label';
 import { AreaStep } from './area-step';
 import { isTimeField, useBookingForm } from './booking-form';
@@ -33,7 +32,6 @@ export function BookingSteps({ type, link }: { type: VisitType; link?: Link }) {
   const submitOptions = {
     form,
     onSuccess(visit: Visit) {
-      toast.success(t('details.booked'));
       router.dismissTo('/visits');
       router.push(`/visits/${visit.id}`);
     },
@@ -87,6 +85,7 @@ export function BookingSteps({ type, link }: { type: VisitType; link?: Link }) {
         label={t('details.address')}
         hint={t(type === 'supplyRestart' ? 'details.restartAddressHint' : 'details.addressHint')}
         autoComplete="street-address"
+        submitBehavior="blurAndSubmit"
         multiline
       />
       <TextField form={form} name="note" label={t('details.note')} multiline />

@@ -36,7 +36,6 @@ const ko = {
     restartAddressHint: '고객번호에 등록된 주소와 같아야 해요',
     note: '기사에게 남길 말 (선택)',
     submit: '{{type}} 예약하기',
-    booked: '방문을 예약했어요.',
   },
   cutoff: {
     notice: '{{date}} {{time}}까지 앱에서 바꾸거나 취소할 수 있어요.',
@@ -67,14 +66,14 @@ const ko = {
     unassigned: '기사가 정해지면 이름과 사번을 알려 드릴게요.',
   },
   change: {
-    button: '변경',
+    button: '일정 변경',
     title: '언제로 바꿀까요?',
     current: '지금 예약: {{time}}',
     submit: '{{time}}에 방문받기',
     changed: '방문 일정을 바꿨어요.',
   },
   cancel: {
-    button: '취소',
+    button: '예약 취소',
     title: '예약을 취소할까요?',
     confirm: '예약 취소하기',
     keep: '그대로 두기',
@@ -136,7 +135,6 @@ const en: typeof ko = {
     restartAddressHint: 'It must match the address of the customer number',
     note: 'Note for the technician (optional)',
     submit: 'Book this visit',
-    booked: 'Your visit is booked.',
   },
   cutoff: {
     notice: 'You can change or cancel in the app until {{time}} on {{date}}.',

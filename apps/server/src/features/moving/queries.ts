@@ -1,6 +1,6 @@
 import type { Move } from '@city-gas/contract/features/moving';
 import { liveAutoDebitStates } from '@city-gas/rules/auto-debit';
-import { type BillBalance, getOwedKrw } from '@city-gas/rules/bills';
+import { getOwedKrw } from '@city-gas/rules/bills';
 import { isFinalBill, listMoveSteps } from '@city-gas/rules/moving';
 import type { Database } from '../../db/connection.ts';
 import { type CustomerContext, getVisit } from '../visits/queries.ts';
@@ -13,10 +13,6 @@ interface MoveRow {
   moveInId: string | null;
   contractId: number;
   customerNo: string;
-}
-
-function sumOwedKrw(bills: BillBalance[]): number {
-  return bills.reduce((total, bill) => total + getOwedKrw(bill), 0);
 }
 
 async function hasAutoDebit(db: Database, contractId: number): Promise<boolean> {
@@ -47,17 +43,16 @@ export async function loadMove(context: CustomerContext, row: MoveRow): Promise<
   const moveIn = row.moveInId === null ? null : await getVisit(context, row.moveInId);
   const bills = await db
     .selectFrom('bills')
-    .select(['period', 'usageEndsOn', 'issuedAt', 'amountKrw', 'paidKrw', 'isDebitScheduled'])
+    .select(['period', 'usageEndsOn', 'issuedAt', 'amountKrw', 'paidKrw'])
     .where('contractId', '=', row.contractId)
     .execute();
-  const owedKrw = sumOwedKrw(bills);
+  const owedKrw = bills.reduce((total, bill) => total + getOwedKrw(bill), 0);
 
   const steps = listMoveSteps({
     moveOutState: moveOut.state,
     moveInState: moveIn?.state ?? null,
     hasFinalBill: bills.some((bill) => isFinalBill(bill, moveOut.date)),
     owedKrw,
-    payableKrw: sumOwedKrw(bills.filter((bill) => !bill.isDebitScheduled)),
     hasAutoDebit: await hasAutoDebit(db, row.contractId),
     isNewNumberLinked: moveIn !== null && (await isLinkedToVisit(context, moveIn.id)),
   });

@@ -18,6 +18,8 @@ export const visitRetentionSweep: Sweep = {
       .deleteFrom('visits')
       .where('userId', 'is', null)
       .where('contractId', 'is', null)
+      // A confirmed one whose date has come may have taken place, so staff must close it.
+      .where((eb) => eb('state', '<>', 'confirmed').or('date', '>', today))
       .execute();
     await db
       .updateTable('visits')
