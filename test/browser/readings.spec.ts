@@ -33,7 +33,7 @@ test('acceptance 8: outside the window, the next opening date is shown', async (
 
   await openApp(page, server, '/readings', user);
 
-  await expect(getVisibleText(page, 'The next window opens on Tue, Jul 14')).toBeVisible();
+  await expect(getVisibleText(page, 'Next window opens Tue, Jul 14')).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(0);
 });
 

@@ -1,13 +1,17 @@
+import { createApiClient } from '@city-gas/contract/client';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import type { AxiosProgressEvent } from 'axios';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { Camera } from 'react-native-vision-camera';
+import { uploadFile } from '../../apps/mobile/src/features/files/upload-file';
+import { createUpload } from '../../apps/mobile/src/features/files/uploads';
 import { ReadingScreen } from '../../apps/mobile/src/features/readings/reading-screen';
 import { renderApp, sampleLink } from './support/render-app';
 
 const mockRequestPermission = jest.fn();
-const mockJpeg = new ArrayBuffer(1000);
+const mockFileContent = new ArrayBuffer(4);
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
@@ -33,7 +37,7 @@ jest.mock('expo-image-manipulator', () => {
 });
 
 jest.mock('expo-file-system', () => ({
-  File: jest.fn(() => ({ arrayBuffer: async () => mockJpeg })),
+  File: jest.fn(() => ({ arrayBuffer: async () => mockFileContent })),
 }));
 
 const getCameraProps = () => jest.mocked(Camera).mock.lastCall?.[0];
@@ -109,7 +113,7 @@ test('a captured photo is compressed and uploaded as a raw body', async () => {
 
   const upload = requests.find(({ key }) => key === 'POST /files');
   expect(manipulate).toHaveBeenCalledWith('file:///cache/capture.jpg', expect.anything());
-  expect(upload?.body).toBe(mockJpeg);
+  expect(upload?.body).toBe(mockFileContent);
   expect(upload?.headers['Content-Type']).toBe('application/octet-stream');
 });
 
@@ -120,4 +124,48 @@ test.each(['12.5', '1 2'])('the reading %j gets a message beside its field', asy
   await pressButton('Send the reading');
 
   expect(await screen.findByText(/with no decimal point or spaces/)).toBeOnTheScreen();
+});
+
+describe('the upload timeout', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  /** Uploads four bytes over a connection that takes `byteIntervalMs` for each. */
+  async function uploadSlowly(byteIntervalMs: number) {
+    const api = createApiClient({
+      async adapter(config) {
+        for (const loaded of [1, 2, 3, 4]) {
+          await new Promise((resolve) => setTimeout(resolve, byteIntervalMs));
+          if (config.timeout && loaded * byteIntervalMs > config.timeout)
+            throw new Error('Timeout');
+          config.onUploadProgress?.({ loaded } as AxiosProgressEvent);
+        }
+        return { status: 200, statusText: 'OK', headers: {}, config, data: { id: 'file-id' } };
+      },
+    });
+    const upload = createUpload({
+      uri: 'file:///cache/scan.pdf',
+      name: 'scan.pdf',
+      isImage: false,
+    });
+    const result = uploadFile(upload, {
+      api,
+      abortController: new AbortController(),
+      onProgress: jest.fn(),
+    });
+    await jest.advanceTimersByTimeAsync(4 * byteIntervalMs);
+    return result;
+  }
+
+  test('an upload that keeps progressing may take longer than 15 seconds', async () => {
+    expect(await uploadSlowly(14_000)).toEqual({ state: 'uploaded', fileId: 'file-id' });
+  });
+
+  test('an upload that stalls for 15 seconds fails and can be retried', async () => {
+    expect(await uploadSlowly(16_000)).toEqual({
+      state: 'failed',
+      message: 'Request failed, please try again.',
+      canRetry: true,
+    });
+  });
 });

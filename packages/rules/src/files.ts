@@ -1,5 +1,3 @@
-import { allowed, refuseWith, type Verdict } from './verdict.ts';
-
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_FILE_NAME_LENGTH = 255;
 
@@ -11,9 +9,3 @@ export const MAX_IMAGE_SIDE_PIXELS = 2400;
 /** Every accepted image format is stored as JPEG. */
 export const storedContentTypes = ['image/jpeg', 'application/pdf'] as const;
 export type StoredContentType = (typeof storedContentTypes)[number];
-
-export function checkFileSize(byteCount: number): Verdict<'bodyTooLarge'> {
-  return byteCount > MAX_FILE_BYTES
-    ? refuseWith('bodyTooLarge', { maxBytes: MAX_FILE_BYTES })
-    : allowed;
-}

@@ -57,7 +57,7 @@ export function checkReadingBounds(
   return value > maximum ? refuseWith('readingTooHigh', { maximum }) : acceptValue(value);
 }
 
-export type ReadingValueRefusal =
+type ReadingValueRefusal =
   | 'readingBelowPrevious'
   | 'readingTooHigh'
   | 'readingHasDecimalDigits'

@@ -28,8 +28,10 @@ export function ReadingPanel({ reading }: { reading: OfficeReading }) {
         }}
       >
         {photoUrl ? (
-          // The version changes the URL when a resubmission replaces the photo.
+          // The key drops the previous reading's photo while this one loads. The version changes
+          // the URL when a resubmission replaces the photo.
           <FileImage
+            key={reading.id}
             url={`${photoUrl}?version=${reading.version}`}
             label={t.photo(customerNo)}
             height={280}

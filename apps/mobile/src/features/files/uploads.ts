@@ -24,18 +24,13 @@ export function getFileIds(uploads: Upload[]): string[] {
   return uploads.flatMap(({ result }) => (result?.state === 'uploaded' ? result.fileId : []));
 }
 
-export function isUploading(uploads: Upload[]): boolean {
-  return uploads.some((upload) => upload.result === null);
-}
-
-// A running upload is not an error. Forms disable their submit button with `isUploading` instead.
-const uploadsSchema = array().test(
+// A running upload is not an error. `UploadSubmitButton` waits for it instead.
+export const optionalUploadsSchema = array().test(
   'unfinished',
   () => i18n.t('files:unfinished'),
   (uploads: Upload[] = []) => uploads.every((upload) => upload.result?.state !== 'failed'),
 );
 
-export const optionalUploadsSchema: Schema = uploadsSchema;
-export const requiredPhotoSchema: Schema = uploadsSchema.min(1, () =>
+export const requiredPhotoSchema: Schema = optionalUploadsSchema.min(1, () =>
   describeRefusal('photoRequired'),
 );

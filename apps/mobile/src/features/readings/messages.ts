@@ -108,7 +108,7 @@ const en: typeof ko = {
     correct: 'Correct the reading',
     accepted: 'Your reading was accepted',
     acceptedMessage: 'Your bill will be based on this number.',
-    nextWindow: 'The next window opens on {{date}}',
+    nextWindow: 'Next window opens {{date}}',
     nextWindowMessage: 'Readings are closed for now. Once it opens, you have until {{date}}.',
     askCallCentre: 'The call centre can tell you more.',
   },

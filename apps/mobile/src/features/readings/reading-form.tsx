@@ -3,15 +3,15 @@ import type { MeterStatus } from '@city-gas/contract/features/readings';
 import { readingRejectionTexts } from '@city-gas/rules/readings';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton } from '../../forms/submit-button';
 import { TextField } from '../../forms/text-field';
 import { useLanguage } from '../../i18n/language';
 import { useFormat } from '../../i18n/use-format';
 import { Banner } from '../../ui/banner';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { useTextProps } from '../../ui/typography';
 import { MeterPhotoField } from '../files/meter-photo-field';
-import { isUploading } from '../files/uploads';
+import { UploadSubmitButton } from '../files/upload-submit-button';
 import { getLinkLabel } from '../links/link-label';
 import { HistoryLink } from './history-link';
 import { MeterPicture } from './meter-picture';
@@ -31,6 +31,7 @@ export function ReadingForm({ link, meter, onSent }: ReadingFormProps) {
   const { t } = useTranslation('readings');
   const language = useLanguage();
   const format = useFormat();
+  const { fontSize } = useTextProps('title', false).style;
   const { form, baseline, needsPhoto, submission, submitForm } = useReadingForm(
     link.customerNo,
     meter,
@@ -49,10 +50,11 @@ export function ReadingForm({ link, meter, onSent }: ReadingFormProps) {
       title={t('title')}
       subtitle={getLinkLabel(link)}
       footer={
-        <SubmitButton
+        <UploadSubmitButton
+          form={form}
+          name="photos"
           submission={submission}
           label={t('form.submit')}
-          isDisabled={isUploading(photos)}
           onPress={submitForm}
         />
       }
@@ -74,6 +76,7 @@ export function ReadingForm({ link, meter, onSent }: ReadingFormProps) {
           label={t('value')}
           hint={meter.window ? t('openUntil', { date: format.date(meter.window.end) }) : undefined}
           inputMode="numeric"
+          style={{ fontSize, letterSpacing: 4 }}
         />
         <ValueFeedback
           input={value}

@@ -8,14 +8,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CheckboxField } from '../../forms/checkbox-field';
 import { ChoiceField } from '../../forms/choice-field';
-import { SubmitButton } from '../../forms/submit-button';
 import { TextField } from '../../forms/text-field';
 import { useFormat } from '../../i18n/use-format';
 import { Panel } from '../../ui/layout';
 import { DetailRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { AttachmentsField } from '../files/attachments-field';
-import { isUploading } from '../files/uploads';
+import { UploadSubmitButton } from '../files/upload-submit-button';
 import { getLinkLabel } from '../links/link-label';
 import { InstalmentSchedule } from './instalment-schedule';
 import { useInstalmentForm } from './use-instalment-form';
@@ -32,9 +31,9 @@ export function InstalmentForm({
   const { t } = useTranslation('requests');
   const format = useFormat();
   const { form, submission, submitForm } = useInstalmentForm(link.customerNo, owedKrw);
-  const [amountInput, instalmentCount, uploads] = useWatch({
+  const [amountInput, instalmentCount] = useWatch({
     control: form.control,
-    name: ['amountKrw', 'instalmentCount', 'attachments'],
+    name: ['amountKrw', 'instalmentCount'],
   });
   const amount = parseRequestAmount(amountInput);
 
@@ -43,10 +42,11 @@ export function InstalmentForm({
       title={title}
       subtitle={getLinkLabel(link)}
       footer={
-        <SubmitButton
+        <UploadSubmitButton
+          form={form}
+          name="attachments"
           submission={submission}
           label={t('instalment.submit')}
-          isDisabled={isUploading(uploads)}
           onPress={submitForm}
         />
       }

@@ -15,7 +15,7 @@ export function InstalmentSchedule({
   const { firstKrw, laterKrw } = splitIntoInstalments(amountKrw, instalmentCount);
   return (
     <Banner
-      message={t('instalment.schedule', {
+      message={t(firstKrw === laterKrw ? 'instalment.evenSchedule' : 'instalment.schedule', {
         first: format.won(firstKrw),
         later: format.won(laterKrw),
       })}

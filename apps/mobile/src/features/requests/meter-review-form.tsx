@@ -2,15 +2,14 @@ import type { Link } from '@city-gas/contract/features/links';
 import type { MeterStatus } from '@city-gas/contract/features/readings';
 import { parseReading } from '@city-gas/rules/readings-value';
 import { checkReviewValue, MAX_REQUEST_TEXT_LENGTH } from '@city-gas/rules/requests';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createOptionalTextSchema, createRuleSchema } from '../../forms/schemas';
-import { SubmitButton } from '../../forms/submit-button';
 import { TextField } from '../../forms/text-field';
 import { useAppForm } from '../../forms/use-app-form';
 import { Screen } from '../../ui/screen';
 import { MeterPhotoField } from '../files/meter-photo-field';
-import { getFileIds, isUploading, requiredPhotoSchema } from '../files/uploads';
+import { UploadSubmitButton } from '../files/upload-submit-button';
+import { getFileIds, requiredPhotoSchema } from '../files/uploads';
 import { PreviousReading } from '../readings/previous-reading';
 import { useReviewDraft } from '../readings/review-draft';
 import { useRequestSubmission } from './queries';
@@ -39,7 +38,6 @@ export function MeterReviewForm({
       body: createOptionalTextSchema(MAX_REQUEST_TEXT_LENGTH),
     },
   });
-  const uploads = useWatch({ control: form.control, name: 'attachments' });
   const submission = useRequestSubmission(form);
   const submitForm = form.handleSubmit((values) =>
     submission.submit({
@@ -53,10 +51,11 @@ export function MeterReviewForm({
       title={title}
       subtitle={t('meterReview.summary')}
       footer={
-        <SubmitButton
+        <UploadSubmitButton
+          form={form}
+          name="attachments"
           submission={submission}
           label={t('meterReview.submit')}
-          isDisabled={isUploading(uploads)}
           onPress={submitForm}
         />
       }

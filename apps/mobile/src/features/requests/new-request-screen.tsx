@@ -4,12 +4,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '../../api/use-api-query';
 import { useLanguage } from '../../i18n/language';
 import { QueryView } from '../../ui/query-view';
 import { List, ListRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { StatusMessage } from '../../ui/status-message';
+import { useBalance } from '../bills/queries';
 import { RequireLink } from '../links/require-link';
 import { useMeterStatus } from '../readings/queries';
 import { WindowStatus } from '../readings/window-status';
@@ -23,9 +23,7 @@ interface KindScreenProps {
 }
 
 function RefundScreen(props: KindScreenProps) {
-  const balance = useApiQuery('GET /customers/:no/balance', {
-    params: { no: props.link.customerNo },
-  });
+  const balance = useBalance(props.link.customerNo);
   if (balance.data) return <RefundForm {...props} creditKrw={balance.data.creditKrw} />;
   return (
     <Screen title={props.title}>
@@ -36,9 +34,7 @@ function RefundScreen(props: KindScreenProps) {
 
 function InstalmentScreen(props: KindScreenProps) {
   const { t } = useTranslation('requests');
-  const balance = useApiQuery('GET /customers/:no/balance', {
-    params: { no: props.link.customerNo },
-  });
+  const balance = useBalance(props.link.customerNo);
   const owedKrw = balance.data?.owedBills.reduce((total, bill) => total + bill.owedKrw, 0);
   if (owedKrw) return <InstalmentForm {...props} owedKrw={owedKrw} />;
   return (

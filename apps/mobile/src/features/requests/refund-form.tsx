@@ -7,7 +7,6 @@ import {
   MAX_REQUEST_TEXT_LENGTH,
   parseRequestAmount,
 } from '@city-gas/rules/requests';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   createOptionalTextSchema,
@@ -16,7 +15,6 @@ import {
   requiredChoiceSchema,
 } from '../../forms/schemas';
 import { SelectField } from '../../forms/select-field';
-import { SubmitButton } from '../../forms/submit-button';
 import { TextField } from '../../forms/text-field';
 import { useAppForm } from '../../forms/use-app-form';
 import { useLanguage } from '../../i18n/language';
@@ -26,9 +24,11 @@ import { Panel } from '../../ui/layout';
 import { DetailRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { AttachmentsField } from '../files/attachments-field';
-import { getFileIds, isUploading, optionalUploadsSchema, type Upload } from '../files/uploads';
+import { UploadSubmitButton } from '../files/upload-submit-button';
+import { getFileIds, optionalUploadsSchema, type Upload } from '../files/uploads';
 import { getLinkLabel } from '../links/link-label';
 import { useRequestSubmission } from './queries';
+import { useAmountPrefill } from './use-amount-prefill';
 
 export function RefundForm({
   link,
@@ -46,7 +46,7 @@ export function RefundForm({
   const createBodySchema = needsExplanation ? createTextSchema : createOptionalTextSchema;
   const form = useAppForm({
     defaultValues: {
-      amountKrw: creditKrw > 0 ? String(creditKrw) : '',
+      amountKrw: '',
       bank: null as BankCode | null,
       accountNo: '',
       holderName: link.payerName,
@@ -65,7 +65,7 @@ export function RefundForm({
       attachments: optionalUploadsSchema,
     },
   });
-  const uploads = useWatch({ control: form.control, name: 'attachments' });
+  useAmountPrefill(form, creditKrw);
   const submission = useRequestSubmission(form);
   const submitForm = form.handleSubmit(({ bank, attachments, ...values }) => {
     if (!bank) return;
@@ -80,10 +80,11 @@ export function RefundForm({
       title={title}
       subtitle={getLinkLabel(link)}
       footer={
-        <SubmitButton
+        <UploadSubmitButton
+          form={form}
+          name="attachments"
           submission={submission}
           label={t('refund.submit')}
-          isDisabled={isUploading(uploads)}
           onPress={submitForm}
         />
       }

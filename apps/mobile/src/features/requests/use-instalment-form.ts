@@ -14,11 +14,12 @@ import {
 import { useAppForm } from '../../forms/use-app-form';
 import { getFileIds, optionalUploadsSchema, type Upload } from '../files/uploads';
 import { useRequestSubmission } from './queries';
+import { useAmountPrefill } from './use-amount-prefill';
 
 export function useInstalmentForm(customerNo: string, owedKrw: number) {
   const form = useAppForm({
     defaultValues: {
-      amountKrw: String(owedKrw),
+      amountKrw: '',
       instalmentCount: null as string | null,
       paymentDay: null as string | null,
       body: '',
@@ -37,6 +38,7 @@ export function useInstalmentForm(customerNo: string, owedKrw: number) {
       hasPledged: requiredConsentSchema,
     },
   });
+  useAmountPrefill(form, owedKrw);
   const submission = useRequestSubmission(form);
   const submitForm = form.handleSubmit((values) => {
     const instalmentCount = instalmentCounts.find(
