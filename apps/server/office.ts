@@ -1,9 +1,11 @@
 import { Command } from 'commander';
+import { addApiKeyCommand } from './commands/api-key.ts';
 import { CommandError, exitCodes } from './commands/command-error.ts';
 import { addExportCommand } from './commands/export.ts';
 import { addImportCommand } from './commands/import.ts';
 import { addKakaoTemplatesCommand } from './commands/kakao-templates.ts';
 import { addRotateKeyCommand } from './commands/rotate-key.ts';
+import { addStaffCommand } from './commands/staff.ts';
 import { RequestError } from './src/http/request-error.ts';
 
 /** Prints `error` and returns the exit code. */
@@ -32,6 +34,8 @@ const program = new Command('npm run office --')
 
 addImportCommand(program);
 addExportCommand(program);
+addStaffCommand(program);
+addApiKeyCommand(program);
 addRotateKeyCommand(program);
 addKakaoTemplatesCommand(program);
 

@@ -21,7 +21,6 @@ import { visitsFeature } from './features/visits/feature.ts';
 export const features: ConsoleFeature[] = [
   overviewFeature,
   customersFeature,
-  contractsFeature,
   reportsFeature,
   visitsFeature,
   centresFeature,
@@ -30,6 +29,7 @@ export const features: ConsoleFeature[] = [
   requestsFeature,
   payFeature,
   linksFeature,
+  contractsFeature,
   importsFeature,
   exportsFeature,
   tariffsFeature,

@@ -53,6 +53,8 @@ function createComponentOverrides(colors: Colors): RaThemeOptions['components'] 
     },
     MuiAlert: {
       styleOverrides: {
+        // An alarm must be as conspicuous in dark mode as in light mode.
+        filledError: { backgroundColor: colorsByMode.light.danger, color: colors.onFaceplate },
         standardError: { backgroundColor: colors.dangerTint, color: colors.danger },
         standardWarning: { backgroundColor: colors.warningTint, color: colors.warning },
         standardSuccess: { backgroundColor: colors.successTint, color: colors.success },

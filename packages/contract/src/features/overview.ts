@@ -29,7 +29,6 @@ export const endpoints = {
     response: z.object({
       today: calendarDate,
       queues: z.array(queueSummary),
-      isHolidayTableRunningOut: z.boolean(),
     }),
     isAudited: false,
   },

@@ -10,7 +10,7 @@ interface ContractProps {
 
 export function ContractTerm({ contract: { startsOn, endsOn } }: ContractProps) {
   const format = useFormat();
-  return `${format.date(startsOn)} – ${endsOn ? format.date(endsOn) : ''}`;
+  return `${format.date(startsOn)} ~ ${endsOn ? format.date(endsOn) : ''}`;
 }
 
 export function ContractState({ contract }: ContractProps) {

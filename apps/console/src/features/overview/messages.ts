@@ -7,8 +7,8 @@ export const messages = defineMessages({
     nothingWaits: '기다리는 일이 없습니다.',
     emptyQueues: '대기 없음',
     queues: {
-      gasSmellReports: '접수 확인 전인 가스 냄새 신고',
-      diggingReports: '접수 확인 전인 굴착 신고',
+      gasSmellReports: '미확인 가스 냄새 신고',
+      diggingReports: '미확인 굴착 신고',
       acknowledgedReports: '조치 중인 신고',
       unconfirmedVisits: '확정할 방문 예약',
       uncompletedVisits: '방문일이 지난 미완료 예약',
@@ -21,9 +21,6 @@ export const messages = defineMessages({
     },
     countUnit: '건',
     longestWait: (duration: string) => `최장 대기 ${duration}`,
-    holidayWarning:
-      '등록된 공휴일이 곧 끝납니다. 다음 해 공휴일이 없으면 납부기한과 방문 예약에 주말만 반영됩니다.',
-    addHolidays: '공휴일 등록',
     collections: (month: string) => `${month} 수납`,
     previousMonth: '이전 달',
     nextMonth: '다음 달',
@@ -38,7 +35,7 @@ export const messages = defineMessages({
     title: 'Overview',
     waiting: 'Waiting for staff',
     nothingWaits: 'Nothing is waiting.',
-    emptyQueues: 'All clear',
+    emptyQueues: 'Empty queues',
     queues: {
       gasSmellReports: 'Unacknowledged gas smells',
       diggingReports: 'Unacknowledged digging reports',
@@ -54,9 +51,6 @@ export const messages = defineMessages({
     },
     countUnit: '',
     longestWait: (duration) => `Longest wait: ${duration}`,
-    holidayWarning:
-      'The holiday table ends soon. Without next year’s holidays, due dates and bookings allow for weekends only.',
-    addHolidays: 'Add holidays',
     collections: (month) => `Collections in ${month}`,
     previousMonth: 'Previous month',
     nextMonth: 'Next month',

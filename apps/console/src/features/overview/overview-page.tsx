@@ -1,5 +1,3 @@
-import { Alert, Button } from '@mui/material';
-import { Link } from 'react-router-dom';
 import { useHasRole } from '../../api/auth-provider.ts';
 import { useApiQuery } from '../../api/hooks.ts';
 import { useMessages } from '../../i18n/messages.ts';
@@ -15,27 +13,14 @@ const REFETCH_INTERVAL_MS = 15_000;
 export function OverviewPage() {
   const t = useMessages(messages);
   const format = useFormat();
-  const canEditHolidays = useHasRole(['billing', 'dispatch']);
   const canSeeCollections = useHasRole(['billing']);
   const query = useApiQuery('GET /office/overview', {}, { refetchInterval: REFETCH_INTERVAL_MS });
 
   return (
     <Page title={t.title} description={query.data && format.dateWithWeekday(query.data.today)}>
       <QueryView query={query}>
-        {({ today, queues, isHolidayTableRunningOut }) => (
+        {({ today, queues }) => (
           <>
-            {isHolidayTableRunningOut && canEditHolidays && (
-              <Alert
-                severity="warning"
-                action={
-                  <Button component={Link} to="/holidays" color="inherit" size="small">
-                    {t.addHolidays}
-                  </Button>
-                }
-              >
-                {t.holidayWarning}
-              </Alert>
-            )}
             <QueuesSection queues={queues} />
             {canSeeCollections && <CollectionsSection today={today} />}
           </>

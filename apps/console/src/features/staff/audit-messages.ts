@@ -28,8 +28,8 @@ export const auditMessages = defineMessages({
 
 /** For the commands and endpoints that a resource name and a method do not describe. */
 export const actionNames: Record<string, Localized> = {
-  'office import': { ko: '명령줄에서 가져오기', en: 'Imported on the command line' },
-  'office export': { ko: '명령줄에서 내보내기', en: 'Exported on the command line' },
+  'office import': { ko: '명령줄에서 자료 올리기', en: 'Imported on the command line' },
+  'office export': { ko: '명령줄에서 자료 내려받기', en: 'Exported on the command line' },
   'POST /office/session': { ko: '로그인', en: 'Signed in' },
   'DELETE /office/session': { ko: '로그아웃', en: 'Signed out' },
   'POST /office/setup/complete': { ko: '로그인 설정', en: 'Set up their sign-in' },
@@ -52,9 +52,9 @@ export const resourceNames: Record<string, Localized> = {
   centres: { ko: '고객센터', en: 'Centre' },
   contracts: { ko: '계약', en: 'Contracts' },
   customers: { ko: '고객 정보', en: 'Customer data' },
-  exports: { ko: '내보내기 자료', en: 'Export' },
+  exports: { ko: '내려받기 자료', en: 'Export' },
   holidays: { ko: '공휴일', en: 'Holiday' },
-  imports: { ko: '가져오기 자료', en: 'Import' },
+  imports: { ko: '올린 자료', en: 'Import' },
   'link-reports': { ko: '연결 신고', en: 'Link reports' },
   links: { ko: '앱 연결', en: 'Link' },
   notices: { ko: '공지사항', en: 'Notice' },

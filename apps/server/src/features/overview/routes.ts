@@ -1,4 +1,3 @@
-import { isHolidayTableRunningOut } from '@city-gas/rules/holidays';
 import { queueKinds, roleOfQueue } from '@city-gas/rules/overview';
 import { isRoleAllowed } from '@city-gas/rules/staff';
 import type { Router } from '../../http/router.ts';
@@ -7,19 +6,12 @@ import { summarizeQueue } from './queues.ts';
 
 export function addOverviewRoutes(router: Router): void {
   router.add('GET /office/overview', async (context) => {
-    const { db, actor, today } = context;
+    const { actor, today } = context;
     const kinds = queueKinds.filter((kind) => isRoleAllowed(actor.role, [roleOfQueue[kind]]));
-    const lastHoliday = await db
-      .selectFrom('holidays')
-      .select('date')
-      .orderBy('date', 'desc')
-      .limit(1)
-      .executeTakeFirst();
     return {
       today,
       // One query at a time, so that the front page takes one pooled connection.
       queues: await Array.fromAsync(kinds, (kind) => summarizeQueue(context, kind)),
-      isHolidayTableRunningOut: isHolidayTableRunningOut(lastHoliday?.date ?? null, today),
     };
   });
 
