@@ -75,7 +75,7 @@ test.describe('the safety desk', () => {
   }) => {
     await createSafetyDesk(server);
     await openConsole(page, server, 'safety', '/reports');
-    await expect(page.getByText('해당하는 신고가 없어요.')).toBeVisible();
+    await expect(page.getByText('해당하는 신고가 없습니다.')).toBeVisible();
     const customerPage = await page.context().newPage();
     await openApp(customerPage, server, '/emergency/smell');
 
@@ -120,13 +120,13 @@ test.describe('the safety desk', () => {
 
   test('a lost connection shows until it is restored', async ({ page, server }) => {
     await openConsole(page, server, 'safety', '/reports');
-    await expect(page.getByText('해당하는 신고가 없어요.')).toBeVisible();
+    await expect(page.getByText('해당하는 신고가 없습니다.')).toBeVisible();
 
     await page.context().setOffline(true);
-    await expect(page.getByText('서버 연결이 끊겼어요')).toBeVisible();
+    await expect(page.getByText('서버 연결이 끊겼습니다')).toBeVisible();
 
     await page.context().setOffline(false);
-    await expect(page.getByText('서버 연결이 끊겼어요')).toBeHidden();
+    await expect(page.getByText('서버 연결이 끊겼습니다')).toBeHidden();
   });
 
   test('a warning shows until someone is put on call', async ({ page, server }) => {

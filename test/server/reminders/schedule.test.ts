@@ -1,8 +1,10 @@
 import { expect } from 'vitest';
+import { importAnnouncementSweep } from '../../../apps/server/src/features/reminders/announce-imports.ts';
 import { createBill, createHousehold, createLink, createUser } from '../../support/factories.ts';
+import { BILL_HEADER, importFile } from '../../support/imports.ts';
 import { listMessageRows, runDueWorkAt } from '../../support/reminders.ts';
 import { test } from '../../support/server-test.ts';
-import type { TestServer } from '../../support/test-server.ts';
+import { type TestServer, TODAY } from '../../support/test-server.ts';
 import { createCentre, createVisit } from '../../support/visits.ts';
 
 const OPEN_WINDOW = { readingStartDay: 16, readingEndDay: 20 };
@@ -184,4 +186,17 @@ test('a reminder that was held overnight does not call today "tomorrow"', async 
   await runDueWorkAt(server, '2026-06-17T22:00', '2026-06-18T08:00');
 
   expect(server.inbox).toEqual([]);
+});
+
+test('an imported bill is announced without waiting for the hourly sweep', async ({ server }) => {
+  const { contract } = await createHousehold(server);
+  await importFile(server, 'bills', [
+    BILL_HEADER,
+    `b-1,${contract.customerNo},2026-05,1,1000,2026-06-25`,
+  ]);
+  const { services, db } = server;
+
+  await importAnnouncementSweep.run({ services, db, now: services.clock.now(), today: TODAY });
+
+  expect(await listScheduledTypes(server)).toEqual(['billIssued']);
 });

@@ -18,6 +18,7 @@ function ContactInputs() {
   return (
     <ArrayInput source="items" label={false} validate={required()}>
       <SimpleFormIterator
+        resource="on-call"
         inline
         disableClear
         disableAdd={contacts.length >= MAX_ON_CALL_COUNT}

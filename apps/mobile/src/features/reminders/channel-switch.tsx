@@ -43,7 +43,7 @@ export function ChannelSwitch({
   }
 
   // react-native-web reads the colour of a switched-on thumb from a property of its own.
-  const thumbColors = { thumbColor: colors.background, activeThumbColor: colors.background };
+  const thumbColors = { thumbColor: colors.onFaceplate, activeThumbColor: colors.onFaceplate };
   return (
     <View>
       <View style={layout.row}>
@@ -58,7 +58,7 @@ export function ChannelSwitch({
         </Pressable>
         <Switch
           {...thumbColors}
-          aria-label={`${t(`types.${type}.title`)}: ${t(`channels.${channel}`)}`}
+          accessibilityLabel={`${t(`types.${type}.title`)}: ${t(`channels.${channel}`)}`}
           value={isOn}
           onValueChange={toggleChannel}
           trackColor={{ true: colors.success, false: colors.outline }}

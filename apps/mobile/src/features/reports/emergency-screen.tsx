@@ -25,7 +25,11 @@ export function EmergencyScreen() {
         </Text>
         {safetySteps.map((step, index) => (
           <View key={step} accessible style={[layout.row, { alignItems: 'flex-start' }]}>
-            <Text variant="title" color="danger" style={{ flexShrink: 0 }}>
+            <Text
+              variant="title"
+              color="danger"
+              style={{ flexShrink: 0, fontVariant: ['tabular-nums'] }}
+            >
               {index + 1}
             </Text>
             <RowText title={t(`steps.${step}.title`)} subtitle={t(`steps.${step}.detail`)} />

@@ -18,7 +18,7 @@ const ko = {
   done: '확인',
   notSent: '접수되지 않았어요. 지금 전화하세요.',
   gasSmell: {
-    title: '가스 냄새 글로 신고',
+    title: '가스 냄새 신고서',
     notice: '전화가 가장 빨라요. 통화가 어려울 때 밖에서 작성해 주세요.',
     location: '냄새가 나는 곳',
     contactPhone: '연락받을 전화번호',
@@ -50,7 +50,7 @@ const en: typeof ko = {
   title: 'Emergency & reports',
   stepsTitle: 'If you smell gas',
   steps: {
-    closeValves: { title: 'Close the valves', detail: 'At the appliance, the pipe and the meter.' },
+    closeValves: { title: 'Close the valves', detail: 'At the appliance, pipe and meter.' },
     ventilate: { title: 'Open windows and doors', detail: 'Do not use a fan.' },
     avoidSparks: { title: 'No flames, no switches', detail: 'Turn nothing electrical on or off.' },
     callOutside: { title: 'Go outside and call', detail: 'Relight nothing until it is inspected.' },

@@ -20,6 +20,8 @@ export function ReportFields({ kind, form, children }: ReportFieldsProps) {
         name="location"
         label={t(`${kind}.location`)}
         hint={t('locationHint')}
+        multiline
+        style={{ minHeight: 80 }}
       />
       {children}
       <TextField

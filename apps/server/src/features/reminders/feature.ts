@@ -1,4 +1,5 @@
 import type { Feature, Sweep } from '../../feature.ts';
+import { importAnnouncementSweep } from './announce-imports.ts';
 import { billDueSoonReminder, billIssuedReminder, billOverdueReminder } from './bill-reminders.ts';
 import { addDeviceRoutes } from './device-routes.ts';
 import { inspectionReminder } from './inspection-reminder.ts';
@@ -25,6 +26,6 @@ const hourlySweeps = reminders.map((reminder): Sweep => ({
 
 export const remindersFeature: Feature = {
   routes: [addPreferenceRoutes, addDeviceRoutes],
-  sweeps: hourlySweeps,
+  sweeps: [importAnnouncementSweep, ...hourlySweeps],
   messages: reminders,
 };
