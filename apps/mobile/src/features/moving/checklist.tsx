@@ -16,8 +16,8 @@ import type { Tone } from '../../ui/tones';
 import { VisitRow } from '../visits/visit-summary';
 
 const statusTones: Record<MoveStepStatus, Tone> = {
-  waiting: 'warning',
-  actionNeeded: 'danger',
+  waiting: 'neutral',
+  actionNeeded: 'warning',
   done: 'success',
 };
 const actionPaths = { finalBill: '/pay', autoDebit: '/auto-debit', newNumber: '/links' };
