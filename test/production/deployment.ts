@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createApiClient } from '@city-gas/contract/client';
 import { createScratchDatabase, dropDatabase } from '../../dev/postgres.ts';
-import { sampleSupplier } from '../../dev/settings.ts';
+import { sampleSupplier } from '../../dev/sample-supplier.ts';
 import { startExpoPushSimulator } from '../providers/simulators/expo-push.ts';
 import { startSolapiSimulator } from '../providers/simulators/solapi.ts';
 import { startTossSimulator } from '../providers/simulators/toss.ts';
@@ -26,6 +26,7 @@ export async function createDeployment() {
 
   const environment = {
     DATABASE_URL: database.url,
+    PGPASSWORD: process.env.PGPASSWORD,
     PUBLIC_URL: url,
     PORT: String(ports.http),
     METRICS_PORT: String(ports.metrics),

@@ -124,3 +124,30 @@ test('metrics report texts and unacknowledged reports, on the private port only'
     );
   expect(await fetch(`${deployment.url}/metrics`)).toMatchObject({ status: 404 });
 });
+
+test("Toss's webhook settles a payment whose customer never came back", async ({
+  deployment,
+  database,
+}) => {
+  const { toss, website } = deployment;
+  await deployment.startProcess({ role: 'server' });
+  await database.query(`
+    insert into contracts (customer_no, payer_name, address, region, starts_on)
+    values ('0012345678', '홍길동', '서구 온누리로 12', 'gwangju', '2020-01-01');
+    insert into bills (id, contract_id, period, usage_m3, amount_krw, due_date, issued_at)
+    select 'b-2405', id, '2024-05', 42.5, 38120, '2024-06-25', '2024-06-01' from contracts`);
+  const credentials = { loginId: 'gildong', password: 'website password' };
+  website.addAccount({ ...credentials, name: '홍길동', phone: null });
+  const { token } = await deployment.createClient()('POST /auth/login', { body: credentials });
+  const api = deployment.createClient(token);
+  await api('POST /links', { body: { customerNo: '0012345678', payerName: '홍길동' } });
+  const payment = await api('POST /payments', {
+    body: { billIds: ['b-2405'], method: 'transfer', amountKrw: 38_120 },
+  });
+
+  toss.records.authorizePayment({ orderId: payment.id, amount: 38_120 });
+  await toss.sendWebhook(deployment.url, payment.id);
+
+  const { rows } = await database.query('select paid_krw from bills');
+  expect(rows).toEqual([{ paid_krw: 38_120 }]);
+});

@@ -1,10 +1,11 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
+import { promisify } from 'node:util';
 
-const entryPath = path.resolve(import.meta.dirname, '../../apps/server/main.ts');
+const serverDirectory = path.resolve(import.meta.dirname, '../../apps/server');
 
 export interface ProcessOptions {
   role?: 'all' | 'server' | 'worker';
@@ -13,9 +14,7 @@ export interface ProcessOptions {
 
 /** Spawns the production entry. It inherits no variable, so it cannot reach a real provider. */
 export function spawnServerProcess({ role = 'all', environment = {} }: ProcessOptions) {
-  const child = spawn(process.execPath, [entryPath, role], {
-    env: { PGPASSWORD: process.env.PGPASSWORD, ...environment },
-  });
+  const child = spawn(process.execPath, [`${serverDirectory}/main.ts`, role], { env: environment });
   const exit = once(child, 'exit');
   const errorOutput = text(child.stderr);
   const logLines = createInterface({ input: child.stdout });
@@ -43,3 +42,10 @@ export function spawnServerProcess({ role = 'all', environment = {} }: ProcessOp
 }
 
 export type ServerProcess = ReturnType<typeof spawnServerProcess>;
+
+/** Runs the back-office command line, and resolves with its standard output. */
+export async function runOfficeCommand(environment: NodeJS.ProcessEnv, args: string[]) {
+  const command = [`${serverDirectory}/office.ts`, ...args];
+  const { stdout } = await promisify(execFile)(process.execPath, command, { env: environment });
+  return stdout.trim();
+}
