@@ -96,7 +96,7 @@ test("a payment can be resumed or cancelled after leaving the gateway's page", a
   await expect(getButton(page, 'Pay')).toBeDisabled();
 
   await getButton(page, 'Continue payment').click();
-  await page.getByRole('link', { name: 'Close without paying' }).click();
+  await page.getByRole('link', { name: '결제하지 않고 닫기' }).click();
   await getButton(page, 'Cancel payment').click();
   await getButton(page, 'Pay again').click();
 
@@ -151,7 +151,7 @@ test('billing staff see a stuck payment and resolve it with a note', async ({ pa
 
   await page.getByRole('row', { name: params.no }).getByRole('button').click();
   await page.getByRole('textbox', { name: '처리 내용' }).fill('대행사 장애 확인');
-  await page.getByRole('dialog').getByRole('button', { name: '처리 완료' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: '완료로 기록' }).click();
 
   await expect(page.getByText('확인할 결제가 없습니다.')).toBeVisible();
 });

@@ -16,6 +16,7 @@ import {
   householdParams,
   idParams,
   instant,
+  language,
   period,
   version,
 } from '../fields.ts';
@@ -114,6 +115,7 @@ export const endpoints = {
       issuer: issuer.nullish(),
       amountKrw: amountKrw.describe('The total that the customer saw'),
       client: client.default('browser'),
+      language: language.default('ko').describe("The language of the gateway's page"),
     }),
     response: payment,
   },

@@ -14,7 +14,7 @@ export const messages = defineMessages({
     ourAmount: '자사 기록',
     gatewayAmount: '대행사 기록',
     resolution: '처리',
-    resolve: '처리 완료',
+    resolve: '완료로 기록',
     resolveTitle: '처리 내용을 남겨 주세요',
     resolveDescription: '기록만 남습니다. 청구서나 결제 금액은 바뀌지 않습니다.',
     note: '처리 내용',

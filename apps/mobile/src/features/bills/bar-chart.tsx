@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.gutter,
     paddingVertical: spacing.small,
   },
-  swatch: { width: 24 },
+  swatch: { width: 44 },
   track: { height: 26, justifyContent: 'center' },
   previousBar: {
     position: 'absolute',

@@ -75,7 +75,7 @@ const en: typeof ko = {
   title: 'Pay',
   bills: 'Bills to pay',
   total: 'Total',
-  method: 'Pay by',
+  method: 'Payment method',
   issuer: 'Card issuer',
   submit: 'Pay {{amount}}',
   submitWithoutAmount: 'Pay',

@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeRefusal } from '../../api/errors';
-import { useApiQuery } from '../../api/use-api-query';
 import { useSubmit } from '../../api/use-submit';
 import { paymentClient } from '../../device/payment-browser';
 import { FieldError } from '../../forms/field';
 import { SubmitButton } from '../../forms/submit-button';
+import { useLanguage } from '../../i18n/language';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
 import { QueryView } from '../../ui/query-view';
@@ -20,6 +20,7 @@ import { RequireLink } from '../links/require-link';
 import { BillSelection, MethodFields } from './draft-fields';
 import { PaymentBanner } from './payment-banner';
 import { PendingActions, visitGateway } from './pending-actions';
+import { useCheckout } from './queries';
 import { type PaymentDraft, usePaymentDraft } from './use-payment-draft';
 
 function showResult(payment: { id: string }): void {
@@ -29,6 +30,7 @@ function showResult(payment: { id: string }): void {
 function PayButton({ draft, isDisabled }: { draft: PaymentDraft; isDisabled: boolean }) {
   const { t } = useTranslation('pay');
   const format = useFormat();
+  const language = useLanguage();
   const { order, refusal } = draft;
   const [wasRefused, setWasRefused] = useState(false);
   const submission = useSubmit('POST /payments', {
@@ -40,7 +42,7 @@ function PayButton({ draft, isDisabled }: { draft: PaymentDraft; isDisabled: boo
 
   function submitOrder(): void {
     setWasRefused(refusal !== undefined);
-    if (!refusal) submission.submit({ body: { ...order, client: paymentClient } });
+    if (!refusal) submission.submit({ body: { ...order, client: paymentClient, language } });
   }
 
   // The refusal is shown here because its field may be scrolled out of view.
@@ -66,7 +68,7 @@ function PayButton({ draft, isDisabled }: { draft: PaymentDraft; isDisabled: boo
 function LinkedPayScreen({ link }: { link: Link }) {
   const { t } = useTranslation('pay');
   const format = useFormat();
-  const checkout = useApiQuery('GET /customers/:no/checkout', { params: { no: link.customerNo } });
+  const checkout = useCheckout(link.customerNo);
   const draft = usePaymentDraft(checkout.data);
   const pendingPayments = checkout.data?.pendingPayments ?? [];
   const hasSelectableBills = draft.selectableBills.length > 0;

@@ -4,6 +4,18 @@ import { useApiQuery } from '../../api/use-api-query';
 
 const POLL_INTERVAL_MS = 4_000;
 
+/** Polls while anyone in the household has a payment pending. */
+export function useCheckout(customerNo: string) {
+  return useApiQuery(
+    'GET /customers/:no/checkout',
+    { params: { no: customerNo } },
+    {
+      refetchInterval: ({ state }) =>
+        Boolean(state.data?.pendingPayments.length) && POLL_INTERVAL_MS,
+    },
+  );
+}
+
 /** Polls while the payment is pending. Its outcome refreshes the screens that show bills. */
 export function usePayment(id: string) {
   const query = useApiQuery(

@@ -45,16 +45,14 @@ export async function openGatewaySession(context: StartContext): Promise<Gateway
   const bills = await db
     .selectFrom('bills')
     .innerJoin('links', 'links.contractId', 'bills.contractId')
-    .innerJoin('users', 'users.id', 'links.userId')
     .select(['bills.contractId', 'period', 'amountKrw', 'paidKrw', 'dueDate', 'isDebitScheduled'])
-    .select('users.language')
     .where('bills.id', 'in', body.billIds)
     .where('links.userId', '=', userId)
     .orderBy('period')
     .execute();
   const [firstBill] = bills;
   if (!firstBill || bills.length < body.billIds.length) throw new RequestError('notFound');
-  const { contractId, period, language } = firstBill;
+  const { contractId, period } = firstBill;
   if (bills.some((bill) => bill.contractId !== contractId)) {
     throw new RequestError('billsOfSeveralContracts', { field: 'billIds' });
   }
@@ -63,11 +61,11 @@ export async function openGatewaySession(context: StartContext): Promise<Gateway
   const paymentId = randomUUID();
   const order: GatewayOrder = {
     paymentId,
-    orderName: formatOrderName(period, bills.length, language),
+    orderName: formatOrderName(period, bills.length, body.language),
     amountKrw: body.amountKrw,
     method: body.method,
     issuer: body.method === 'card' ? (body.issuer ?? null) : null,
-    language,
+    language: body.language,
     returnUrl: `${services.settings.publicUrl}/payments/${paymentId}/return/${body.client}`,
     appScheme: body.client === 'app' ? APP_URL_PREFIX : undefined,
   };
