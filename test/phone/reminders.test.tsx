@@ -9,6 +9,8 @@ import { EmergencyScreen } from '../../apps/mobile/src/features/reports/emergenc
 import { Screen } from '../../apps/mobile/src/ui/screen';
 import { renderApp, sampleLink, setAirplaneMode } from './support/render-app';
 
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),

@@ -84,11 +84,13 @@ export const endpoints = {
     response: z.object({
       unacknowledgedSmellCount: z.int(),
       onCallCount: z.int(),
-      revision: z.string().describe('Changes whenever a report arrives, is acknowledged or closes'),
+      revision: z
+        .string()
+        .describe('Changes whenever a report arrives, pages someone or changes state'),
     }),
   },
   'GET /office/reports': {
-    summary: 'List reports, newest first',
+    summary: 'List reports: newest first, or oldest first with state=received',
     access: ['safety'],
     query: pageQuery.extend({ state: state.optional(), kind: kind.optional() }),
     response: createListSchema(report),

@@ -3,7 +3,7 @@ import PhoneInTalkIcon from '@mui/icons-material/PhoneInTalkOutlined';
 import type { ConsoleFeature } from '../../feature.ts';
 import { messages } from './messages.ts';
 import { OnCallPage } from './on-call-page.tsx';
-import { ReportsPage } from './reports-page.tsx';
+import { ClosedReportsPage, ReportsPage } from './reports-page.tsx';
 import { SafetyBanner } from './safety-banner.tsx';
 
 const { ko, en } = messages;
@@ -16,6 +16,7 @@ export const reportsFeature: ConsoleFeature = {
       component: ReportsPage,
       menu: { label: { ko: ko.title, en: en.title }, icon: CrisisAlertIcon },
     },
+    { path: '/reports/closed', roles: ['safety'], component: ClosedReportsPage },
     {
       path: '/on-call',
       roles: ['safety'],

@@ -19,6 +19,8 @@ function ContactInputs() {
     <ArrayInput source="items" label={false} validate={required()}>
       <SimpleFormIterator
         resource="on-call"
+        // react-admin shows the reorder and remove buttons only on hover.
+        sx={{ '& .RaSimpleFormIterator-action': { visibility: 'visible' } }}
         inline
         disableClear
         disableAdd={contacts.length >= MAX_ON_CALL_COUNT}

@@ -1,7 +1,9 @@
+import type { Report } from '@city-gas/contract/features/reports';
 import VolumeUpIcon from '@mui/icons-material/VolumeUpOutlined';
 import { Button } from '@mui/material';
+import { Link } from 'react-router-dom';
 import { useMessages } from '../../i18n/messages.ts';
-import { Page } from '../../ui/page.tsx';
+import { Page, Section } from '../../ui/page.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { startSiren } from './alarm-sound.ts';
 import { messages } from './messages.ts';
@@ -14,31 +16,48 @@ function playTestSound() {
   setTimeout(stopSiren, TEST_SOUND_DURATION_MS);
 }
 
-export function ReportsPage() {
+function ReportList({ query }: { query: Partial<Pick<Report, 'state' | 'kind'>> }) {
   const t = useMessages(messages);
   return (
-    <Page
-      title={t.title}
-      description={t.description}
-      actions={
-        <Button
-          variant="outlined"
-          size="small"
-          startIcon={<VolumeUpIcon />}
-          onClick={playTestSound}
-        >
-          {t.testSound}
-        </Button>
-      }
-    >
-      <PagedList
-        endpoint="GET /office/reports"
-        tabs={{ source: 'state', labels: t.states }}
-        defaultQuery={{ state: 'received' }}
-        emptyText={t.empty}
-      >
-        {(reports) => reports.map((report) => <ReportCard key={report.id} report={report} />)}
-      </PagedList>
+    <PagedList endpoint="GET /office/reports" fixedQuery={query} emptyText={t.empty} isEmbedded>
+      {(reports) => reports.map((report) => <ReportCard key={report.id} report={report} />)}
+    </PagedList>
+  );
+}
+
+/** Sections and not tabs, so that a report stays in view after it is acknowledged. */
+export function ReportsPage() {
+  const t = useMessages(messages);
+  const actions = (
+    <>
+      <Button variant="outlined" size="small" startIcon={<VolumeUpIcon />} onClick={playTestSound}>
+        {t.testSound}
+      </Button>
+      <Button variant="outlined" size="small" component={Link} to="/reports/closed">
+        {t.closedTitle}
+      </Button>
+    </>
+  );
+  return (
+    <Page title={t.title} description={t.description} actions={actions}>
+      <Section title={t.newSmells}>
+        <ReportList query={{ state: 'received', kind: 'gasSmell' }} />
+      </Section>
+      <Section title={t.states.acknowledged}>
+        <ReportList query={{ state: 'acknowledged' }} />
+      </Section>
+      <Section title={t.newDigging}>
+        <ReportList query={{ state: 'received', kind: 'digging' }} />
+      </Section>
+    </Page>
+  );
+}
+
+export function ClosedReportsPage() {
+  const t = useMessages(messages);
+  return (
+    <Page title={t.closedTitle}>
+      <ReportList query={{ state: 'closed' }} />
     </Page>
   );
 }

@@ -6,8 +6,6 @@ import { startSiren, useIsSoundBlocked } from './alarm-sound.ts';
 import { messages } from './messages.ts';
 import { useSafetyStatus } from './use-safety-status.ts';
 
-const UNACKNOWLEDGED_REPORTS_PATH = `/reports?filter=${JSON.stringify({ state: 'received' })}`;
-
 function Banner(props: AlertProps) {
   const isAlarm = props.severity === 'error';
   return (
@@ -44,10 +42,7 @@ export function SafetyBanner() {
     <>
       {isDisconnected && <Banner severity="error">{t.disconnected}</Banner>}
       {isAlarmOn && (
-        <Banner
-          severity="error"
-          action={<BannerLink to={UNACKNOWLEDGED_REPORTS_PATH} label={t.openDesk} />}
-        >
+        <Banner severity="error" action={<BannerLink to="/reports" label={t.openDesk} />}>
           {t.alarm(smellCount)}
         </Banner>
       )}

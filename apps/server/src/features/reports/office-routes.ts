@@ -12,11 +12,9 @@ export function addOfficeReportRoutes(router: Router): void {
     let reports = db.selectFrom('reports').selectAll();
     if (query.state) reports = reports.where('state', '=', query.state);
     if (query.kind) reports = reports.where('kind', '=', query.kind);
-    const page = await fetchPage(
-      reports,
-      { columns: ['createdAt', 'id'], direction: 'desc' },
-      query,
-    );
+    // A new report goes last, so that it never moves under a pointer that is about to acknowledge.
+    const direction = query.state === 'received' ? 'asc' : 'desc';
+    const page = await fetchPage(reports, { columns: ['createdAt', 'id'], direction }, query);
     return { ...page, items: await presentReports(db, page.items) };
   });
 
