@@ -1,85 +1,49 @@
 import { StyleSheet, View } from 'react-native';
-import { useFontScale } from '../../ui/font';
-import { layout, useIsNarrow } from '../../ui/layout';
+import { Column, layout } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { radius, sizes, spacing, useColors } from '../../ui/theme';
+import { spacing, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
-const LABEL_WIDTH = 40;
-const VALUE_WIDTH = 96;
+const PLOT_HEIGHT = 132;
+const SWATCH_SIZE = 18;
 
-export interface ChartRow {
+export interface ChartColumn {
   label: string;
   value: number;
   /** Drawn behind `value`. */
   previousValue: number;
-  valueText: string;
-  accessibleName: string;
   onPress?: () => void;
 }
 
-function Bars({
-  value,
-  previousValue,
-  maxValue,
-}: {
-  value: number;
-  previousValue: number;
-  maxValue: number;
-}) {
+function BarPair({ height, previousHeight }: { height: number; previousHeight: number }) {
   const colors = useColors();
-  const getWidth = (barValue: number) => `${(100 * barValue) / maxValue}%` as const;
   return (
-    <View aria-hidden style={styles.track}>
-      {previousValue > 0 && (
+    <View style={styles.barPair}>
+      {previousHeight > 0 && (
         <View
           style={[
             styles.previousBar,
             {
-              width: getWidth(previousValue),
-              backgroundColor: colors.surface,
+              height: previousHeight,
+              backgroundColor: colors.background,
               borderColor: colors.outline,
             },
           ]}
         />
       )}
-      {value > 0 && (
-        <View style={[styles.bar, { width: getWidth(value), backgroundColor: colors.text }]} />
-      )}
+      {height > 0 && <View style={[styles.bar, { height, backgroundColor: colors.text }]} />}
     </View>
   );
 }
 
-function RowContent({ row, maxValue }: { row: ChartRow; maxValue: number }) {
-  const fontScale = useFontScale();
-  const isNarrow = useIsNarrow();
-  const bars = <Bars value={row.value} previousValue={row.previousValue} maxValue={maxValue} />;
+function LegendItem({ name, isPrevious }: { name: string; isPrevious: boolean }) {
   return (
-    <View style={styles.row}>
-      <View style={styles.line}>
-        <Text variant="caption" color="textMuted" style={{ minWidth: LABEL_WIDTH * fontScale }}>
-          {row.label}
-        </Text>
-        <View style={layout.fill}>{!isNarrow && bars}</View>
-        <Text
-          variant="caption"
-          isBold
-          align="right"
-          style={!isNarrow && { minWidth: VALUE_WIDTH * fontScale }}
-        >
-          {row.valueText}
-        </Text>
-      </View>
-      {isNarrow && bars}
-    </View>
-  );
-}
-
-function LegendItem({ name, isPrevious = false }: { name: string; isPrevious?: boolean }) {
-  return (
-    <View style={styles.line}>
-      <View style={styles.swatch}>
-        <Bars value={isPrevious ? 0 : 1} previousValue={isPrevious ? 1 : 0} maxValue={1} />
+    <View style={[layout.row, { gap: spacing.tiny }]}>
+      <View style={{ width: SWATCH_SIZE, height: SWATCH_SIZE }}>
+        <BarPair
+          height={isPrevious ? 0 : SWATCH_SIZE}
+          previousHeight={isPrevious ? SWATCH_SIZE : 0}
+        />
       </View>
       <Text variant="caption" color="textMuted">
         {name}
@@ -89,60 +53,46 @@ function LegendItem({ name, isPrevious = false }: { name: string; isPrevious?: b
 }
 
 interface BarChartProps {
-  label: string;
   seriesName: string;
   previousSeriesName?: string;
-  rows: ChartRow[];
+  columns: ChartColumn[];
 }
 
-/** The bars are horizontal, so that each has room for its value and is a full-size tap target. */
-export function BarChart({ label, seriesName, previousSeriesName, rows }: BarChartProps) {
-  const maxValue = Math.max(...rows.flatMap((row) => [row.value, row.previousValue]));
+/** Hidden from screen readers: the caller lists the same values, with full-size tap targets. */
+export function BarChart({ seriesName, previousSeriesName, columns }: BarChartProps) {
+  const colors = useColors();
+  const maxValue = Math.max(
+    1,
+    ...columns.flatMap((column) => [column.value, column.previousValue]),
+  );
+  const scale = PLOT_HEIGHT / maxValue;
   return (
-    <View>
+    <Column aria-hidden gap="small">
+      <View style={{ flexDirection: 'row' }}>
+        {columns.map(({ label, value, previousValue, onPress }) => (
+          <Touchable key={label} tabIndex={-1} onPress={onPress} style={layout.fill}>
+            <View style={[styles.plot, { borderColor: colors.outline }]}>
+              <BarPair height={value * scale} previousHeight={previousValue * scale} />
+            </View>
+            <Text variant="caption" color="textMuted" align="center" maxScale={1}>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
       {previousSeriesName !== undefined && (
-        <View aria-hidden style={styles.legend}>
-          <LegendItem name={seriesName} />
+        <View style={[layout.spread, { justifyContent: 'center' }]}>
+          <LegendItem name={seriesName} isPrevious={false} />
           <LegendItem name={previousSeriesName} isPrevious />
         </View>
       )}
-      <View role="list" aria-label={label}>
-        {rows.map((row) => (
-          <View key={row.label} role="listitem">
-            {row.onPress ? (
-              <Touchable aria-label={row.accessibleName} onPress={row.onPress}>
-                <RowContent row={row} maxValue={maxValue} />
-              </Touchable>
-            ) : (
-              <View accessible role="img" aria-label={row.accessibleName}>
-                <RowContent row={row} maxValue={maxValue} />
-              </View>
-            )}
-          </View>
-        ))}
-      </View>
-    </View>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.target, justifyContent: 'center', paddingVertical: spacing.tiny },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: spacing.gutter,
-    paddingVertical: spacing.small,
-  },
-  swatch: { width: 44 },
-  track: { height: 26, justifyContent: 'center' },
-  previousBar: {
-    position: 'absolute',
-    height: '100%',
-    borderWidth: 1,
-    borderTopRightRadius: radius.small,
-    borderBottomRightRadius: radius.small,
-  },
-  bar: { height: 14, minWidth: 3, borderTopRightRadius: 2, borderBottomRightRadius: 2 },
+  plot: { height: PLOT_HEIGHT + 1, paddingHorizontal: 2, borderBottomWidth: 1 },
+  barPair: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  previousBar: { position: 'absolute', bottom: -1, width: '100%', borderWidth: 1 },
+  bar: { width: '60%', minHeight: 2 },
 });

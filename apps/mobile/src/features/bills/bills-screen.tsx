@@ -7,7 +7,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
-import { Column } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { StatusMessage } from '../../ui/status-message';
@@ -15,7 +14,7 @@ import { Tabs } from '../../ui/tabs';
 import { getLinkLabel } from '../links/link-label';
 import { RequireLink } from '../links/require-link';
 import { CreditBanner, UnpaidSection } from './balance-summary';
-import { BillList } from './bill-list';
+import { MonthView } from './month-view';
 import { useBalance, useYearOfBills } from './queries';
 import { YearStepper } from './year-stepper';
 import { YearView } from './year-view';
@@ -28,7 +27,8 @@ function LinkedBillsScreen({ link }: { link: Link }) {
   const [view, setView] = useState<(typeof views)[number]>('month');
   const [chosenYear, setChosenYear] = useState<number>();
   const balance = useBalance(link.customerNo);
-  const year = chosenYear ?? balance.data?.years.at(-1);
+  const latestYear = balance.data?.years.at(-1);
+  const year = view === 'year' ? (chosenYear ?? latestYear) : latestYear;
   const yearOfBills = useYearOfBills(link.customerNo, year);
   const bills = yearOfBills.data?.items;
   const payableBills = balance.data?.owedBills.filter((bill) => isPayable(bill.status)) ?? [];
@@ -72,16 +72,16 @@ function LinkedBillsScreen({ link }: { link: Link }) {
               />
               {view === 'month' && <CreditBanner creditKrw={creditKrw} />}
               {view === 'month' && <UnpaidSection bills={payableBills} />}
-              <Column gap="tiny">
+              {view === 'year' && (
                 <YearStepper year={year} years={years} onChange={setChosenYear} />
-                {!bills && <QueryView query={yearOfBills}>{() => null}</QueryView>}
-                {bills && view === 'month' && (
-                  <BillList bills={bills} label={t('year.name', { year })} />
-                )}
-                {bills && view === 'year' && (
-                  <YearView customerNo={link.customerNo} year={year} bills={bills} />
-                )}
-              </Column>
+              )}
+              {!bills && <QueryView query={yearOfBills}>{() => null}</QueryView>}
+              {bills && view === 'month' && (
+                <MonthView customerNo={link.customerNo} years={years} latestBills={bills} />
+              )}
+              {bills && view === 'year' && (
+                <YearView customerNo={link.customerNo} year={year} bills={bills} />
+              )}
               <Button
                 variant="secondary"
                 icon={ReceiptText}

@@ -15,12 +15,11 @@ const ko = {
   },
   year: { name: '{{year}}년', previous: '이전 해', next: '다음 해', total: '{{year}}년 합계' },
   chart: {
-    label: '{{year}}년 월별 그래프',
+    label: '{{year}}년 월별 내역',
     unit: '단위',
     amountKrw: '요금 (원)',
     usageM3: '사용량 (㎥)',
-    noBill: '청구 없음',
-    previousYear: '전년 {{value}}',
+    previousYear: '지난해 {{value}}',
   },
   bill: {
     title: '청구서',
@@ -66,12 +65,11 @@ const en: typeof ko = {
     total: 'Total for {{year}}',
   },
   chart: {
-    label: 'Chart of {{year}} by month',
+    label: '{{year}} by month',
     unit: 'Unit',
     amountKrw: 'Cost (₩)',
     usageM3: 'Usage (㎥)',
-    noBill: 'No bill',
-    previousYear: 'the year before {{value}}',
+    previousYear: 'A year earlier {{value}}',
   },
   bill: {
     title: 'Bill',

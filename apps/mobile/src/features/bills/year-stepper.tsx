@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/theme';
 
 interface YearStepperProps {
   year: number;
@@ -18,7 +19,7 @@ export function YearStepper({ year, years, onChange }: YearStepperProps) {
   const earlierYear = years.findLast((candidate) => candidate < year) ?? year;
   const laterYear = years.find((candidate) => candidate > year) ?? year;
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, { marginVertical: -spacing.medium }]}>
       <Text variant="heading" headingLevel={2} aria-live="polite" style={layout.fill}>
         {t('year.name', { year })}
       </Text>

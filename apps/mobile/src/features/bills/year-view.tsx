@@ -3,12 +3,15 @@ import { addMonths, type Period } from '@city-gas/rules/calendar';
 import { formatUsage } from '@city-gas/rules/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { Column, Panel } from '../../ui/layout';
 import { RadioGroup } from '../../ui/radio-group';
+import { List, ListRow } from '../../ui/rows';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { BarChart, type ChartRow } from './bar-chart';
+import { spacing } from '../../ui/theme';
+import { BarChart } from './bar-chart';
 import { BillList, openBill } from './bill-list';
 import { useYearOfBills } from './queries';
 
@@ -40,31 +43,49 @@ export function YearView({
     else if (firstBill) openBill(firstBill);
   }
 
-  function buildRow(period: Period): ChartRow {
+  const periods = Array.from({ length: 12 }, (_, index) => addMonths(`${year}-01`, index));
+  const getPressHandler = (period: Period) =>
+    listBillsOf(period).length > 0 ? () => openMonth(period) : undefined;
+
+  function renderMonth(period: Period) {
     const monthBills = listBillsOf(period);
     const previousMonthBills = listBillsOf(addMonths(period, -12));
-    const hasBill = monthBills.length > 0;
-    const value = sumBills(monthBills);
-    const previousValue = sumBills(previousMonthBills);
-    const nameParts = [format.month(period), hasBill ? formatValue(value) : t('chart.noBill')];
-    if (previousMonthBills.length > 0) {
-      nameParts.push(t('chart.previousYear', { value: formatValue(previousValue) }));
-    }
-    return {
-      label: format.month(period),
-      value,
-      previousValue,
-      valueText: hasBill ? formatValue(value) : '',
-      accessibleName: nameParts.join(', '),
-      onPress: hasBill ? () => openMonth(period) : undefined,
-    };
+    if (monthBills.length === 0) return null;
+    const previousValue = formatValue(sumBills(previousMonthBills));
+    return (
+      <ListRow
+        key={period}
+        title={format.month(period)}
+        value={formatValue(sumBills(monthBills))}
+        subtitle={
+          previousMonthBills.length > 0
+            ? t('chart.previousYear', { value: previousValue })
+            : undefined
+        }
+        onPress={getPressHandler(period)}
+      />
+    );
   }
 
   return (
     <Column>
-      <Panel accessible>
-        <Text color="textMuted">{t('year.total', { year })}</Text>
-        <Text variant="amount">{formatValue(sumBills(bills))}</Text>
+      <Panel style={{ paddingHorizontal: spacing.medium }}>
+        <View accessible style={{ paddingHorizontal: spacing.small }}>
+          <Text color="textMuted">{t('year.total', { year })}</Text>
+          <Text variant="amount">{formatValue(sumBills(bills))}</Text>
+        </View>
+        <BarChart
+          seriesName={t('year.name', { year })}
+          previousSeriesName={
+            previousBills.length > 0 ? t('year.name', { year: year - 1 }) : undefined
+          }
+          columns={periods.map((period, index) => ({
+            label: String(index + 1),
+            value: sumBills(listBillsOf(period)),
+            previousValue: sumBills(listBillsOf(addMonths(period, -12))),
+            onPress: getPressHandler(period),
+          }))}
+        />
       </Panel>
       <RadioGroup
         label={t('chart.unit')}
@@ -73,14 +94,7 @@ export function YearView({
         value={measure}
         onChange={setMeasure}
       />
-      <BarChart
-        label={t('chart.label', { year })}
-        seriesName={t('year.name', { year })}
-        previousSeriesName={
-          previousBills.length > 0 ? t('year.name', { year: year - 1 }) : undefined
-        }
-        rows={Array.from({ length: 12 }, (_, index) => buildRow(addMonths(`${year}-01`, index)))}
-      />
+      <List label={t('chart.label', { year })}>{periods.map(renderMonth)}</List>
       {expandedPeriod !== null && (
         <Sheet isOpen title={format.period(expandedPeriod)} onClose={() => setExpandedPeriod(null)}>
           <BillList

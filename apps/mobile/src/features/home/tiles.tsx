@@ -64,7 +64,7 @@ export function Tiles() {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minHeight: 96,
+    minHeight: 108,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.small,

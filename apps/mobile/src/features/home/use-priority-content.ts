@@ -27,6 +27,8 @@ export function usePriorityContent(priority: Home['priority']): PriorityContent 
       ? { ...content, headline: format.won(bill.owedKrw), actionLabel: t('bill.pay'), path: '/pay' }
       : {
           ...content,
+          badge:
+            bill.status === 'paid' ? { tone: 'success', label: t('bill.paidBadge') } : undefined,
           headline: format.won(bill.amountKrw),
           actionLabel: t('bill.view'),
           path: `/bills/${encodeURIComponent(bill.id)}`,
