@@ -147,7 +147,7 @@ const en: typeof ko = {
   },
   code: {
     send: 'Send the code',
-    subtitle: 'Enter the 6 digits that we texted to {{phone}}.',
+    subtitle: 'We texted {{phone}}. Enter the 6 digits from that message.',
     label: 'Code',
     remainingTime: '{{minutes}} min {{seconds}} s left',
     expired: 'Time is up. Please ask for a new code.',
