@@ -1,0 +1,75 @@
+import { endpoints } from '@city-gas/contract/catalog';
+import type { Endpoint } from '@city-gas/contract/endpoint';
+import type { EndpointKey } from '@city-gas/contract/types';
+import { requestCode, verifyPhone } from '../support/accounts.ts';
+import { createContract } from '../support/factories.ts';
+import { createStaffMember } from '../support/staff.ts';
+import { type TestServer, TODAY } from '../support/test-server.ts';
+import { createCentre, VISIT_DATE } from '../support/visits.ts';
+import { createCallers } from './callers.ts';
+import type { SampleIds } from './samples/ids.ts';
+import { seedHousehold, seedHouseholdItems } from './seed-household.ts';
+import { seedOfficeItems } from './seed-office.ts';
+import type { RequestHeaders } from './send-request.ts';
+import { takeSnapshot } from './snapshot.ts';
+
+/** Seeds `server` with the state in which every sample request is valid. */
+export async function createScenario(server: TestServer) {
+  await createCentre(server);
+  const staff = await createStaffMember(server, 'billing');
+  const household = await seedHousehold(server, staff.password);
+  const { user, contract, secondContract } = household;
+  const items = await seedHouseholdItems(server, household);
+  const { customerNo, payerName } = await createContract(server);
+  const callers = await createCallers(server, household);
+  const ids: SampleIds = {
+    ...items,
+    ...(await seedOfficeItems(server)),
+    today: TODAY,
+    visitDate: VISIT_DATE,
+    password: staff.password,
+    staff,
+    account: user,
+    customerNo: contract.customerNo,
+    contractId: contract.id,
+    secondCustomerNo: secondContract.customerNo,
+    unlinkedContract: { customerNo, payerName },
+    phoneTokens: {
+      signUp: await verifyPhone(server, 'signUp', '01000008001'),
+      phoneChange: await verifyPhone(server, 'phoneChange', '01000008002'),
+      recovery: await verifyPhone(server, 'recovery', String(user.phone)),
+    },
+    verification: await requestCode(server, 'signUp', '01000008003'),
+  };
+  const snapshot = await takeSnapshot(server.services.pool);
+  const seededAt = server.standIns.clock.now();
+  // The verification code must not expire during a long run.
+  server.standIns.clock.freezeTime(seededAt);
+
+  return {
+    server,
+    ids,
+    callers,
+    household,
+    /** Text that marks a response or a table row as the household's. */
+    privateValues: [
+      user.id,
+      user.name,
+      String(user.phone),
+      contract.payerName,
+      ...Object.values(items).map((item) => (typeof item === 'string' ? item : item.id)),
+    ],
+    listChangedRows: snapshot.listChangedRows,
+    restoreRows: snapshot.restoreRows,
+    restoreClock: () => server.standIns.clock.freezeTime(seededAt),
+    getAuthorizedCaller(key: EndpointKey): RequestHeaders {
+      const { access }: Endpoint = endpoints[key];
+      if (access === 'public') return {};
+      if (typeof access !== 'string') return callers.office[access[0] ?? 'admin'].session;
+      // The owner's pending payment and upcoming visit block the deletion of that account.
+      return key === 'POST /me/deletion' ? callers.member : callers.owner;
+    },
+  };
+}
+
+export type Scenario = Awaited<ReturnType<typeof createScenario>>;
