@@ -7,7 +7,7 @@ import { createServer } from '../../apps/server/src/server.ts';
 import { buildCookieHeaders } from './callers.ts';
 import { listSamples, type Sample, type SampleGroup } from './samples/list-samples.ts';
 import { test } from './scenario-test.ts';
-import type { Scenario } from './scenario.ts';
+import type { Scenario } from './restorable-scenario.ts';
 import { encodeSample, type RequestHeaders, sendRawRequest } from './send-request.ts';
 
 const CUSTOMER_GROUPS: SampleGroup[] = ['account', 'number', 'item'];

@@ -1,6 +1,6 @@
 import { test as baseTest } from 'vitest';
 import { startTestServer } from '../support/test-server.ts';
-import { createScenario, type Scenario } from './scenario.ts';
+import { createRestorableScenario, type Scenario } from './restorable-scenario.ts';
 
 /** Vitest's `test`, with a `scenario` that is seeded once for a file and restored after each test. */
 export const test = baseTest.extend<{ fileScenario: Scenario; scenario: Scenario }>({
@@ -8,7 +8,7 @@ export const test = baseTest.extend<{ fileScenario: Scenario; scenario: Scenario
     async ({}, provide) => {
       const server = await startTestServer();
       try {
-        await provide(await createScenario(server));
+        await provide(await createRestorableScenario(server));
       } finally {
         await server.stop();
       }

@@ -5,17 +5,17 @@ import { requestCode, verifyPhone } from '../support/accounts.ts';
 import { createContract } from '../support/factories.ts';
 import { createStaffMember } from '../support/staff.ts';
 import { type TestServer, TODAY } from '../support/test-server.ts';
-import { createCentre, VISIT_DATE } from '../support/visits.ts';
+import { VISIT_DATE } from '../support/visits.ts';
 import { createCallers } from './callers.ts';
 import type { SampleIds } from './samples/ids.ts';
 import { seedHousehold, seedHouseholdItems } from './seed-household.ts';
 import { seedOfficeItems } from './seed-office.ts';
 import type { RequestHeaders } from './send-request.ts';
-import { takeSnapshot } from './snapshot.ts';
 
-/** Seeds `server` with the state in which every sample request is valid. */
+/** Seeds the state in which every sample request is valid. Gwangju's centre must exist. */
 export async function createScenario(server: TestServer) {
-  await createCentre(server);
+  // Seeding sends codes and a report, which the limits of an earlier scenario would refuse.
+  await server.db.deleteFrom('rateLimits').execute();
   const staff = await createStaffMember(server, 'billing');
   const household = await seedHousehold(server, staff.password);
   const { user, contract, secondContract } = household;
@@ -41,10 +41,6 @@ export async function createScenario(server: TestServer) {
     },
     verification: await requestCode(server, 'signUp', '01000008003'),
   };
-  const snapshot = await takeSnapshot(server.services.pool);
-  const seededAt = server.standIns.clock.now();
-  // The verification code must not expire during a long run.
-  server.standIns.clock.freezeTime(seededAt);
 
   return {
     server,
@@ -59,9 +55,6 @@ export async function createScenario(server: TestServer) {
       contract.payerName,
       ...Object.values(items).map((item) => (typeof item === 'string' ? item : item.id)),
     ],
-    listChangedRows: snapshot.listChangedRows,
-    restoreRows: snapshot.restoreRows,
-    restoreClock: () => server.standIns.clock.freezeTime(seededAt),
     getAuthorizedCaller(key: EndpointKey): RequestHeaders {
       const { access }: Endpoint = endpoints[key];
       if (access === 'public') return {};
@@ -71,5 +64,3 @@ export async function createScenario(server: TestServer) {
     },
   };
 }
-
-export type Scenario = Awaited<ReturnType<typeof createScenario>>;

@@ -42,7 +42,7 @@ async function seedPayments(server: TestServer, { api, contract }: Household) {
 async function seedLinkReport(server: TestServer, { api, params }: Household, memberId: string) {
   const link = await server.db.selectFrom('links').select('id').where('userId', '=', memberId).executeTakeFirstOrThrow();
   await api('POST /customers/:no/members/:id/report', { params: { ...params, id: link.id } });
-  const report = await server.db.selectFrom('linkReports').select('id').executeTakeFirstOrThrow();
+  const report = await server.db.selectFrom('linkReports').select('id').where('reportedUserId', '=', memberId).executeTakeFirstOrThrow();
   return { memberLinkId: link.id, linkReportId: report.id };
 }
 
