@@ -5,9 +5,9 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { runDueWork } from '../apps/server/src/worker.ts';
 import type { DevContext } from './context.ts';
 import { registerGatewayRoutes } from './gateway-routes.ts';
+import { createClockMover } from './move-clock.ts';
 import { getSampleTotpCode, sampleStaff } from './sample-data/staff.ts';
 import { faultModes } from './stand-ins/fault-mode.ts';
 
@@ -30,7 +30,8 @@ const clockSetting = z.object({ now: instant });
 const faultSetting = z.object({ name: z.enum(standInNames), mode: z.enum(faultModes) });
 
 export async function registerDevRoutes(app: FastifyInstance, context: DevContext): Promise<void> {
-  const { services, standIns, inbox } = context;
+  const { standIns, inbox } = context;
+  const moveClock = createClockMover(context);
   const typedApp = app.withTypeProvider<ZodTypeProvider>();
 
   await app.register(fastifyStatic, {
@@ -67,8 +68,7 @@ export async function registerDevRoutes(app: FastifyInstance, context: DevContex
   );
 
   typedApp.put('/dev/clock', { schema: { hide: true, body: clockSetting } }, async ({ body }) => {
-    standIns.clock.setTime(new Date(body.now));
-    await runDueWork(services);
+    await moveClock(new Date(body.now));
     return { now: standIns.clock.now() };
   });
 

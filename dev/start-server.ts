@@ -4,6 +4,7 @@ import { createLogger } from '../apps/server/src/logging.ts';
 import { createServer } from '../apps/server/src/server.ts';
 import { createServices } from '../apps/server/src/services.ts';
 import { startWorker } from '../apps/server/src/worker.ts';
+import type { DevContext } from './context.ts';
 import { prepareDevDatabase } from './dev-database.ts';
 import { devOptions } from './options.ts';
 import { getDatabaseUrl } from './postgres.ts';
@@ -13,6 +14,16 @@ import { loadSampleData } from './sample-data/load.ts';
 import { createDevSettings } from './settings.ts';
 import { createStandIns } from './stand-ins/providers.ts';
 import type { InboxMessage } from './stand-ins/senders.ts';
+
+/** Keeps `PORT` closed meanwhile, so that a client that waits for /health finds all of the data. */
+async function loadSampleDataOnTemporaryPort({ services, ...context }: DevContext): Promise<void> {
+  await using app = await createServer(services);
+  const settings = {
+    ...services.settings,
+    publicUrl: await app.listen({ host: '127.0.0.1', port: 0 }),
+  };
+  await loadSampleData({ ...context, services: { ...services, settings } });
+}
 
 /** Starts the server and the worker with stand-in providers. Returns the function that stops them. */
 export async function startDevServer(): Promise<() => Promise<void>> {
@@ -38,11 +49,11 @@ export async function startDevServer(): Promise<() => Promise<void>> {
   );
   const context = { services, standIns, inbox };
   await migrateDatabase(services.db);
+  await loadSampleDataOnTemporaryPort(context);
 
   const app = await createServer(services);
   await registerDevRoutes(app, context);
   await app.listen({ host: listenHost, port: server.port });
-  await loadSampleData(context);
   const worker = await startWorker(services);
 
   return async () => {

@@ -5,6 +5,7 @@ import { sampleCentres } from './centres.ts';
 import { loadSampleCustomers } from './customers.ts';
 import { SAMPLE_PASSWORD, sampleAccounts } from './households.ts';
 import { loadSampleNotices, loadSampleTerms } from './notices.ts';
+import { loadSampleOnCallList } from './reports.ts';
 import { loadSampleRequest } from './requests.ts';
 import { loadSampleStaff } from './staff.ts';
 import { loadSampleVisits } from './visits.ts';
@@ -37,6 +38,7 @@ export async function loadSampleData({ services, standIns }: DevContext): Promis
       loadSampleCustomers,
       loadSampleVisits,
       loadSampleRequest,
+      loadSampleOnCallList,
     ]) {
       await loadSample({ ...context, db: transaction });
     }

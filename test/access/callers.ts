@@ -18,14 +18,24 @@ export function buildCookieHeaders(sessionToken: string, origin: string): Reques
 async function createOfficeCaller(server: TestServer, role: StaffRole) {
   const { sessionToken } = await createStaffMember(server, role);
   const apiKey = await createApiKey(server.db, { name: role, role }, server.standIns.clock.now());
-  return { session: buildCookieHeaders(sessionToken, server.url), apiKey: buildBearerHeaders(apiKey) };
+  return {
+    session: buildCookieHeaders(sessionToken, server.url),
+    apiKey: buildBearerHeaders(apiKey),
+  };
 }
 
 /** Returns the request headers of each kind of caller, by their relation to `household`. */
-export async function createCallers(server: TestServer, household: Awaited<ReturnType<typeof seedHousehold>>) {
+export async function createCallers(
+  server: TestServer,
+  household: Awaited<ReturnType<typeof seedHousehold>>,
+) {
   const { customerNo, startsOn } = household.contract;
   const otherCustomer = await createHousehold(server);
-  const previousTenant = await createHousehold(server, { customerNo, startsOn: '2010-01-01', endsOn: startsOn });
+  const previousTenant = await createHousehold(server, {
+    customerNo,
+    startsOn: '2010-01-01',
+    endsOn: startsOn,
+  });
   const nextTenant = await createHousehold(server, {
     customerNo,
     startsOn: CONTRACT_ENDS_ON,

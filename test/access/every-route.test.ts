@@ -5,9 +5,9 @@ import type { FastifyInstance } from 'fastify';
 import { describe, expect } from 'vitest';
 import { createServer } from '../../apps/server/src/server.ts';
 import { buildCookieHeaders } from './callers.ts';
+import type { Scenario } from './restorable-scenario.ts';
 import { listSamples, type Sample, type SampleGroup } from './samples/list-samples.ts';
 import { test } from './scenario-test.ts';
-import type { Scenario } from './restorable-scenario.ts';
 import { encodeSample, type RequestHeaders, sendRawRequest } from './send-request.ts';
 
 const CUSTOMER_GROUPS: SampleGroup[] = ['account', 'number', 'item'];
@@ -36,7 +36,12 @@ async function sendSample(scenario: Scenario, sample: Sample, caller: RequestHea
   return { text: response.text, code, changedRows };
 }
 
-async function expectRefusals(scenario: Scenario, samples: Sample[], caller: RequestHeaders, ...codes: string[]) {
+async function expectRefusals(
+  scenario: Scenario,
+  samples: Sample[],
+  caller: RequestHeaders,
+  ...codes: string[]
+) {
   for (const sample of samples) {
     const { code, changedRows } = await sendSample(scenario, sample, caller);
     expect.soft(code, sample.key).toBeOneOf(codes);
@@ -88,9 +93,13 @@ describe('no route escapes this file', () => {
   });
 
   test("the owner's responses contain every value that counts as a leak", async ({ scenario }) => {
-    const reads = listSamples(scenario.ids, CUSTOMER_GROUPS).filter(({ key }) => key.startsWith('GET '));
+    const reads = listSamples(scenario.ids, CUSTOMER_GROUPS).filter(({ key }) =>
+      key.startsWith('GET '),
+    );
 
-    const responses = await Array.fromAsync(reads, (sample) => sendSample(scenario, sample, scenario.callers.owner));
+    const responses = await Array.fromAsync(reads, (sample) =>
+      sendSample(scenario, sample, scenario.callers.owner),
+    );
 
     const allText = responses.map((response) => response.text).join('\n');
     expect(scenario.privateValues.filter((value) => !allText.includes(value))).toEqual([]);
@@ -137,7 +146,11 @@ describe('a customer route', () => {
     const { member, params } = scenario.household;
 
     for (const sample of listSamples(scenario.ids, ['number', 'item'])) {
-      await scenario.server.db.deleteFrom('links').where('userId', '=', member.id).where('customerNo', '=', params.no).execute();
+      await scenario.server.db
+        .deleteFrom('links')
+        .where('userId', '=', member.id)
+        .where('customerNo', '=', params.no)
+        .execute();
       const { code } = await sendSample(scenario, sample, scenario.callers.member);
       expect.soft(code, sample.key).toBeOneOf(['notLinked', 'notFound']);
     }
@@ -154,7 +167,14 @@ describe.for([
     scenario.server.setSeoulTime(time);
     const samples = listSamples(scenario.ids, ['item']);
 
-    await expectRefusals(scenario, samples, scenario.callers[caller], 'notFound', 'notLinked', 'noPaymentsInYear');
+    await expectRefusals(
+      scenario,
+      samples,
+      scenario.callers[caller],
+      'notFound',
+      'notLinked',
+      'noPaymentsInYear',
+    );
   });
 
   test("neither sees nor changes the household's data", async ({ scenario }) => {
@@ -166,7 +186,9 @@ describe.for([
 });
 
 describe('a household member', () => {
-  test("shares every item except another's requests and control of their payment", async ({ scenario }) => {
+  test("shares every item except another's requests and control of their payment", async ({
+    scenario,
+  }) => {
     const refusals: Record<string, string | undefined> = {};
     for (const sample of listSamples(scenario.ids, ['item'])) {
       refusals[sample.key] = (await sendSample(scenario, sample, scenario.callers.member)).code;
@@ -183,10 +205,20 @@ describe('a household member', () => {
     });
   });
 
-  test("sees nothing of another's account, requests or move in any response", async ({ scenario }) => {
+  test("sees nothing of another's account, requests or move in any response", async ({
+    scenario,
+  }) => {
     const { ids, household } = scenario;
     const { id, name, phone, loginId } = household.user;
-    const personalValues = [id, name, String(phone), loginId, ids.requestId, ids.attachmentId, ids.secondCustomerNo];
+    const personalValues = [
+      id,
+      name,
+      String(phone),
+      loginId,
+      ids.requestId,
+      ids.attachmentId,
+      ids.secondCustomerNo,
+    ];
 
     for (const sample of listSamples(ids, CUSTOMER_GROUPS)) {
       const { text } = await sendSample(scenario, sample, scenario.callers.member);
@@ -206,30 +238,47 @@ describe('an office route', () => {
   test("refuses a customer's token in the session cookie", async ({ scenario }) => {
     const caller = buildCookieHeaders(scenario.household.user.token, scenario.server.url);
 
-    await expectRefusals(scenario, listSamples(scenario.ids, ['office']), caller, 'unauthenticated');
+    await expectRefusals(
+      scenario,
+      listSamples(scenario.ids, ['office']),
+      caller,
+      'unauthenticated',
+    );
   });
 
   test('refuses a write from another origin', async ({ scenario }) => {
-    const writes = listSamples(scenario.ids, ['office']).filter(({ key }) => !key.startsWith('GET '));
+    const writes = listSamples(scenario.ids, ['office']).filter(
+      ({ key }) => !key.startsWith('GET '),
+    );
     const caller = { ...scenario.callers.office.admin.session, origin: 'https://other.example' };
 
     await expectRefusals(scenario, writes, caller, 'forbidden');
   });
 
-  test.for(staffRoles)('admits the %s role to the reads of its own work', async (role, { scenario }) => {
-    const reads = listSamples(scenario.ids, ['office']).filter(({ key }) => key.startsWith('GET '));
+  test.for(staffRoles)(
+    'admits the %s role to the reads of its own work',
+    async (role, { scenario }) => {
+      const reads = listSamples(scenario.ids, ['office']).filter(({ key }) =>
+        key.startsWith('GET '),
+      );
 
-    for (const sample of reads.filter((read) => isOpenToRole(read, role))) {
-      const { code } = await sendSample(scenario, sample, scenario.callers.office[role].apiKey);
-      expect.soft(code, sample.key).toBeUndefined();
-    }
-  });
+      for (const sample of reads.filter((read) => isOpenToRole(read, role))) {
+        const { code } = await sendSample(scenario, sample, scenario.callers.office[role].apiKey);
+        expect.soft(code, sample.key).toBeUndefined();
+      }
+    },
+  );
 
-  test.for(['billing', 'dispatch', 'safety'] as const)("refuses the %s role another role's work", async (role, { scenario }) => {
-    const samples = listSamples(scenario.ids, ['office']).filter((sample) => !isOpenToRole(sample, role));
+  test.for(['billing', 'dispatch', 'safety'] as const)(
+    "refuses the %s role another role's work",
+    async (role, { scenario }) => {
+      const samples = listSamples(scenario.ids, ['office']).filter(
+        (sample) => !isOpenToRole(sample, role),
+      );
 
-    for (const caller of Object.values(scenario.callers.office[role])) {
-      await expectRefusals(scenario, samples, caller, 'forbidden');
-    }
-  });
+      for (const caller of Object.values(scenario.callers.office[role])) {
+        await expectRefusals(scenario, samples, caller, 'forbidden');
+      }
+    },
+  );
 });

@@ -19,11 +19,12 @@ export async function createScenario(server: TestServer) {
   const staff = await createStaffMember(server, 'billing');
   const household = await seedHousehold(server, staff.password);
   const { user, contract, secondContract } = household;
-  const items = await seedHouseholdItems(server, household);
+  const { linkReportId, ...items } = await seedHouseholdItems(server, household);
   const { customerNo, payerName } = await createContract(server);
   const callers = await createCallers(server, household);
   const ids: SampleIds = {
     ...items,
+    linkReportId,
     ...(await seedOfficeItems(server)),
     today: TODAY,
     visitDate: VISIT_DATE,

@@ -26,7 +26,14 @@ export async function seedHousehold(server: TestServer, password: string) {
   await createLink(server, user, contract);
   await createLink(server, user, secondContract);
   const member = await addHouseholdMember(server, contract);
-  return { user, member, contract, secondContract, api: user.api, params: { no: contract.customerNo } };
+  return {
+    user,
+    member,
+    contract,
+    secondContract,
+    api: user.api,
+    params: { no: contract.customerNo },
+  };
 }
 
 async function seedPayments(server: TestServer, { api, contract }: Household) {
@@ -40,9 +47,17 @@ async function seedPayments(server: TestServer, { api, contract }: Household) {
 }
 
 async function seedLinkReport(server: TestServer, { api, params }: Household, memberId: string) {
-  const link = await server.db.selectFrom('links').select('id').where('userId', '=', memberId).executeTakeFirstOrThrow();
+  const link = await server.db
+    .selectFrom('links')
+    .select('id')
+    .where('userId', '=', memberId)
+    .executeTakeFirstOrThrow();
   await api('POST /customers/:no/members/:id/report', { params: { ...params, id: link.id } });
-  const report = await server.db.selectFrom('linkReports').select('id').where('reportedUserId', '=', memberId).executeTakeFirstOrThrow();
+  const report = await server.db
+    .selectFrom('linkReports')
+    .select('id')
+    .where('reportedUserId', '=', memberId)
+    .executeTakeFirstOrThrow();
   return { memberLinkId: link.id, linkReportId: report.id };
 }
 
@@ -55,7 +70,11 @@ export async function seedHouseholdItems(
   const attachmentId = await uploadPhoto(api);
   const request = await claimRefund(household, { body: '중복 납부', attachments: [attachmentId] });
   const mandate = await createMandate(server, contract, { userId: user.id });
-  const visit = await createVisit(server, { contractId: contract.id, userId: user.id, state: 'confirmed' });
+  const visit = await createVisit(server, {
+    contractId: contract.id,
+    userId: user.id,
+    state: 'confirmed',
+  });
   const move = await api('POST /customers/:no/moves', {
     params: { no: secondContract.customerNo },
     body: { moveOut: moveInBooking, moveIn: null },

@@ -21,26 +21,39 @@ export interface RawResponse {
   text: string;
 }
 
-export function encodeSample({ key, params, query = {}, body }: Sample, credentials: RequestHeaders): RawRequest {
+export function encodeSample(
+  { key, params, query = {}, body }: Sample,
+  credentials: RequestHeaders,
+): RawRequest {
   const { method, path: pattern } = splitEndpointKey(key);
-  const pairs = Object.entries(query).map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+  const pairs = Object.entries(query).map(
+    ([name, value]) => `${name}=${encodeURIComponent(value)}`,
+  );
   const path = `${buildPath(pattern, params)}?${pairs.join('&')}`;
   if (body === undefined) return { method, path, headers: credentials };
   const isBinary = body instanceof ArrayBuffer;
   return {
     method,
     path,
-    headers: { ...credentials, 'content-type': isBinary ? 'application/octet-stream' : 'application/json' },
+    headers: {
+      ...credentials,
+      'content-type': isBinary ? 'application/octet-stream' : 'application/json',
+    },
     body: isBinary ? Buffer.from(body) : Buffer.from(JSON.stringify(body)),
   };
 }
 
 /** Unlike `fetch`, this sends `path` and `headers` exactly as given. */
-export function sendRawRequest(serverUrl: string, { body, ...options }: RawRequest): Promise<RawResponse> {
+export function sendRawRequest(
+  serverUrl: string,
+  { body, ...options }: RawRequest,
+): Promise<RawResponse> {
   return new Promise((resolve, reject) => {
     const request = createRequest(serverUrl, { ...options, timeout: RESPONSE_TIMEOUT_MS });
     if (body) request.setHeader('content-length', body.length);
-    request.on('timeout', () => request.destroy(new Error(`No response in ${RESPONSE_TIMEOUT_MS} ms`)));
+    request.on('timeout', () =>
+      request.destroy(new Error(`No response in ${RESPONSE_TIMEOUT_MS} ms`)),
+    );
     request.on('error', reject);
     request.on('response', (response) => {
       const { statusCode: status = 0, headers } = response;

@@ -16,7 +16,10 @@ function combineStatements(statements: string[]): string {
 
 /** Copies every table. Restoring the copy is much faster than cloning a database for each request. */
 export async function takeSnapshot(pool: pg.Pool) {
-  const tables = await listNames(pool, `select tablename as name from pg_tables where schemaname = 'public'`);
+  const tables = await listNames(
+    pool,
+    `select tablename as name from pg_tables where schemaname = 'public'`,
+  );
   const tablesWithTriggers = await listNames(
     pool,
     'select distinct tgrelid::regclass::text as name from pg_trigger where not tgisinternal',

@@ -37,7 +37,10 @@ function createFieldCase(sample: Sample, path: string[], json: string): FuzzCase
     buildRequest(caller) {
       const request = encodeSample(insertPlaceholder(sample, path), caller);
       return path[0] === 'body'
-        ? { ...request, body: Buffer.from(String(request.body).replace(`"${PLACEHOLDER}"`, () => json)) }
+        ? {
+            ...request,
+            body: Buffer.from(String(request.body).replace(`"${PLACEHOLDER}"`, () => json)),
+          }
         : { ...request, path: request.path.replace(PLACEHOLDER, () => encodeForUrl(json)) };
     },
   };

@@ -31,7 +31,9 @@ export const malformedFiles: Record<string, Buffer> = {
   'a PNG one pixel high': await createImage(100_000, 1).png().toBuffer(),
   'a truncated JPEG': jpeg.subarray(0, 100),
   'a program': programContent,
-  'an archive that inflates to 40 MB': Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(40_000_000) })),
+  'an archive that inflates to 40 MB': Buffer.from(
+    zipSync({ 'xl/workbook.xml': new Uint8Array(40_000_000) }),
+  ),
   'a CSV with NUL bytes': Buffer.from(`${BILL_HEADER},\0\n\0,\0,\0,\0,\0,\0,\0`),
   'a CSV with an unclosed quote': Buffer.from(`${BILL_HEADER}\n"${'a'.repeat(1_000_000)}`),
   'a CSV with a million columns': Buffer.from(`${BILL_HEADER}\n${','.repeat(1_000_000)}1`),

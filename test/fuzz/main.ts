@@ -32,7 +32,9 @@ async function runRound(scenario: Scenario, casesPerRoute: number) {
   let requestCount = 0;
   let faultCount = 0;
   for (const sample of samples) {
-    const routeLimit = sample.key.startsWith('POST /office/imports/') ? MAX_CASES_PER_IMPORT_ROUTE : Infinity;
+    const routeLimit = sample.key.startsWith('POST /office/imports/')
+      ? MAX_CASES_PER_IMPORT_ROUTE
+      : Infinity;
     const cases = selectCases(sample, Number(flags.seed), Math.min(casesPerRoute, routeLimit));
     const faults = await runCases(scenario, sample, cases);
     for (const fault of faults) console.error(fault);
@@ -50,7 +52,9 @@ try {
   const fullRun = await runRound(scenario, Infinity);
   console.table({ warmUp, fullRun });
   const growthMegabytes = fullRun.retainedMegabytes - warmUp.retainedMegabytes;
-  console.log(`Retained memory grew by ${growthMegabytes} MB. The limit is ${MAX_GROWTH_MEGABYTES} MB.`);
+  console.log(
+    `Retained memory grew by ${growthMegabytes} MB. The limit is ${MAX_GROWTH_MEGABYTES} MB.`,
+  );
   const hasFaults = warmUp.faultCount + fullRun.faultCount > 0;
   if (hasFaults || growthMegabytes > MAX_GROWTH_MEGABYTES) process.exitCode = 1;
 } finally {

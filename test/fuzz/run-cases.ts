@@ -1,5 +1,5 @@
 import { maxHeaderSize } from 'node:http';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { Scenario } from '../access/restorable-scenario.ts';
 import type { Sample } from '../access/samples/list-samples.ts';
 import { type RawRequest, sendRawRequest } from '../access/send-request.ts';
@@ -10,7 +10,11 @@ const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
 
 /** Returns at most `maxCount` of the route's cases. `seed` decides which, and their order. */
 export function selectCases(sample: Sample, seed: number, maxCount: number): FuzzCase[] {
-  const cases = [...listFieldCases(sample), ...listTransportCases(sample), ...listFileCases(sample)];
+  const cases = [
+    ...listFieldCases(sample),
+    ...listTransportCases(sample),
+    ...listFileCases(sample),
+  ];
   const length = Math.min(maxCount, cases.length);
   const selection = fc.shuffledSubarray(cases, { minLength: length, maxLength: length });
   return fc.sample(selection, { seed, numRuns: 1 }).flat();
@@ -24,7 +28,9 @@ function isExpectedDisconnect({ path, body }: RawRequest, error: NodeJS.ErrnoExc
 
 /** Returns what is wrong with the server's answer, or `undefined` if nothing is. */
 async function findFault(scenario: Scenario, request: RawRequest): Promise<string | undefined> {
-  const response = await sendRawRequest(scenario.server.url, request).catch((error: Error) => error);
+  const response = await sendRawRequest(scenario.server.url, request).catch(
+    (error: Error) => error,
+  );
   if (response instanceof Error) {
     return isExpectedDisconnect(request, response) ? undefined : response.message;
   }
@@ -33,15 +39,23 @@ async function findFault(scenario: Scenario, request: RawRequest): Promise<strin
   if (request.method !== 'GET' && (status < 400 || status === 429)) await scenario.restoreRows();
   if (status === 429) return findFault(scenario, request);
   // Node's HTTP parser sends the 431, before any route is chosen.
-  const isRefusal = status === 431 || (status < 500 && contentType.startsWith('application/problem+json'));
+  const isRefusal =
+    status === 431 || (status < 500 && contentType.startsWith('application/problem+json'));
   return status < 400 || isRefusal ? undefined : `${status} ${contentType}`;
 }
 
 /** Sends `cases` as the route's authorized caller, and returns a line for each fault. */
-export async function runCases(scenario: Scenario, { key }: Sample, cases: FuzzCase[]): Promise<string[]> {
+export async function runCases(
+  scenario: Scenario,
+  { key }: Sample,
+  cases: FuzzCase[],
+): Promise<string[]> {
   const faults: string[] = [];
   for (const fuzzCase of cases) {
-    const fault = await findFault(scenario, fuzzCase.buildRequest(scenario.getAuthorizedCaller(key)));
+    const fault = await findFault(
+      scenario,
+      fuzzCase.buildRequest(scenario.getAuthorizedCaller(key)),
+    );
     if (fault) faults.push(`${key} with ${fuzzCase.description}: ${fault}`);
   }
   return faults;

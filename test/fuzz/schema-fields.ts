@@ -26,7 +26,8 @@ function listBoundaryValues(schema: JsonSchema): unknown[] {
   const values: unknown[] = [...(schema.enum ?? [])];
   if (minimum !== undefined) values.push(minimum - 1, minimum);
   if (maximum !== undefined) values.push(maximum, maximum + 1);
-  if (maxLength !== undefined) values.push(generateHangul(maxLength), generateHangul(maxLength + 1));
+  if (maxLength !== undefined)
+    values.push(generateHangul(maxLength), generateHangul(maxLength + 1));
   return values;
 }
 
@@ -42,8 +43,13 @@ export function listFields(schema: JsonSchema, sample: unknown, path: string[]):
     .flatMap((branch) => listChildren(branch, sample))
     .flatMap(([name, child]) => {
       const childPath = [...path, name];
-      const boundaryValues = listBranches(child).flatMap(listBoundaryValues).map((value) => JSON.stringify(value));
-      return [{ path: childPath, boundaryValues }, ...listFields(child, Object(sample)[name], childPath)];
+      const boundaryValues = listBranches(child)
+        .flatMap(listBoundaryValues)
+        .map((value) => JSON.stringify(value));
+      return [
+        { path: childPath, boundaryValues },
+        ...listFields(child, Object(sample)[name], childPath),
+      ];
     });
 }
 

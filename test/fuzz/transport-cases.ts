@@ -42,7 +42,10 @@ function listChanges({ body, maxBodyBytes }: Endpoint): [string, RequestChange][
     changes.push([type, { headers: { 'content-type': type }, body: Buffer.from('a=1') }]);
   }
   for (const json of jsonBodies) {
-    changes.push([`the body ${JSON.stringify(json.slice(0, 9))}`, { headers, body: Buffer.from(json) }]);
+    changes.push([
+      `the body ${JSON.stringify(json.slice(0, 9))}`,
+      { headers, body: Buffer.from(json) },
+    ]);
   }
   for (const headerSet of headerSets) {
     changes.push([JSON.stringify(headerSet).slice(0, 40), { headers: headerSet }]);
@@ -71,7 +74,9 @@ function createCase(sample: Sample, description: string, change: RequestChange):
 
 /** Returns the sample with malformed headers, or with its whole body replaced. */
 export function listTransportCases(sample: Sample): FuzzCase[] {
-  return listChanges(endpoints[sample.key]).map(([name, change]) => createCase(sample, name, change));
+  return listChanges(endpoints[sample.key]).map(([name, change]) =>
+    createCase(sample, name, change),
+  );
 }
 
 export function listFileCases(sample: Sample): FuzzCase[] {

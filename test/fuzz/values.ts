@@ -4,7 +4,9 @@ const encodeCursor = (values: unknown) => Buffer.from(JSON.stringify(values)).to
 
 /** Text that does not compress, so that PostgreSQL's limit on an index entry applies to all of it. */
 export function generateHangul(length: number): string {
-  return Array.from({ length }, (_, index) => String.fromCharCode(0xac00 + ((index * index * 7919) % 11_171))).join('');
+  return Array.from({ length }, (_, index) =>
+    String.fromCharCode(0xac00 + ((index * index * 7919) % 11_171)),
+  ).join('');
 }
 
 const texts = [
@@ -48,7 +50,9 @@ const identifiers = [
   '00000000-0000-0000-0000-000000000000',
   'FFFFFFFF-FFFF-4FFF-BFFF-FFFFFFFFFFFF',
   ...[1, 2, 3].flatMap((length) =>
-    ['\0', 'infinity', 1e308, null].map((value) => encodeCursor(Array.from({ length }, () => value))),
+    ['\0', 'infinity', 1e308, null].map((value) =>
+      encodeCursor(Array.from({ length }, () => value)),
+    ),
   ),
 ];
 
@@ -57,7 +61,9 @@ const structures = [null, true, [], {}, [null], Array.from({ length: 20_000 }, (
 
 /** JSON text, because `JSON.stringify` cannot produce the last few. */
 export const malformedValues: string[] = [
-  ...[...texts, ...dates, ...identifiers, ...numbers, ...structures].map((value) => JSON.stringify(value)),
+  ...[...texts, ...dates, ...identifiers, ...numbers, ...structures].map((value) =>
+    JSON.stringify(value),
+  ),
   '-0',
   '1e999',
   '{"toString":0,"valueOf":0}',

@@ -6,7 +6,7 @@ const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 /** Attributes the running command to the operating system's user. */
 export function createAuditEvent(action: string): Omit<AuditEvent, 'data'> {
   return {
-    actor: { kind: 'staff', id: NIL_UUID, name: `${userInfo().username} (CLI)`, role: 'admin' },
+    actor: { id: NIL_UUID, name: `${userInfo().username} (CLI)` },
     ip: hostname(),
     now: new Date(),
     action,

@@ -4,8 +4,10 @@ import cors from '@fastify/cors';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { features } from './features.ts';
+import { registerRefusalAudit } from './http/audit-refusals.ts';
 import { parseBinaryBody } from './http/binary-body.ts';
 import { handleError } from './http/error-handler.ts';
+import { registerJsonParser } from './http/json-body.ts';
 import { registerOpenApi } from './http/openapi.ts';
 import { createNotFoundError } from './http/request-error.ts';
 import { createRouter } from './http/router.ts';
@@ -44,6 +46,8 @@ export async function createServer(services: Services): Promise<FastifyInstance>
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(createNotFoundError(), request, reply));
   app.addContentTypeParser('application/octet-stream', parseBinaryBody);
+  registerJsonParser(app);
+  registerRefusalAudit(app, services);
   addCommonHeaders(app, publicUrl.startsWith('https:'));
 
   await app.register(cookie, { hook: false });

@@ -57,6 +57,9 @@ export const amountKrw = z.int32().nonnegative();
 /** Incremented by every change to an item. See `checkDecision` in the rules package. */
 export const version = z.int32().positive();
 
-export const idParams = z.object({ id: z.uuid() });
+/** Lower case, as PostgreSQL returns it, so that it can be compared with a stored ID as a string. */
+export const uuidInput = z.uuid().toLowerCase();
+
+export const idParams = z.object({ id: uuidInput });
 export const householdParams = z.object({ no: customerNoInput });
 export const emptyResponse = z.object({});

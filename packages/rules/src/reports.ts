@@ -22,10 +22,9 @@ const MAX_DIGGING_DAYS_AHEAD = 365;
 
 /** A past date is accepted, because work that has begun can be reported too. */
 export function checkDiggingDate(
-  startsOn: CalendarDate | null | undefined,
+  startsOn: CalendarDate,
   today: CalendarDate,
-): Verdict<'required' | 'diggingDateOutOfRange', CalendarDate> {
-  if (!startsOn) return refuseWith('required');
+): Verdict<'diggingDateOutOfRange', CalendarDate> {
   const daysAhead = countDaysBetween(today, startsOn);
   return -MAX_DIGGING_DAYS_AGO <= daysAhead && daysAhead <= MAX_DIGGING_DAYS_AHEAD
     ? acceptValue(startsOn)

@@ -12,3 +12,6 @@ export const SETUP_LINK_HOURS = 48;
 export function buildSetupUrl(consoleOrigin: string, setupToken: string): string {
   return `${consoleOrigin}/console/#/setup/${setupToken}`;
 }
+
+/** Stands in the audit log for a sign-in ID that no member has. That ID may be a mistyped password. */
+export const unknownActor = { id: 'ffffffff-ffff-ffff-ffff-ffffffffffff', name: 'Unknown ID' };

@@ -28,15 +28,23 @@ function buildQueueSamples(ids: SampleIds): Samples {
     'GET /office/auto-debits/:id': mandate,
     'PATCH /office/auto-debits/:id': { ...mandate, body: { state: 'cancelled', version } },
     'GET /office/link-reports': list,
-    'PATCH /office/link-reports/:id': { params: { id: ids.linkReportId }, body: { state: 'removed', version } },
+    'PATCH /office/link-reports/:id': {
+      params: { id: ids.linkReportId },
+      body: { state: 'removed', version },
+    },
     'GET /office/payment-incidents': list,
     'GET /office/payment-incidents/:id': incident,
-    'PATCH /office/payment-incidents/:id': { ...incident, body: { state: 'resolved', version, note: '확인' } },
+    'PATCH /office/payment-incidents/:id': {
+      ...incident,
+      body: { state: 'resolved', version, note: '확인' },
+    },
     'GET /office/readings': list,
     'GET /office/readings/:id': reading,
     'GET /office/customers/:no/readings/:id/photo': { params: { no, id: ids.reading.id } },
     'PATCH /office/readings/:id': { ...reading, body: { state: 'accepted', version } },
-    'PATCH /office/readings': { body: { state: 'accepted', items: [{ id: ids.reading.id, version }] } },
+    'PATCH /office/readings': {
+      body: { state: 'accepted', items: [{ id: ids.reading.id, version }] },
+    },
     'GET /office/requests': list,
     'GET /office/requests/:id': request,
     'GET /office/customers/:no/requests/:id/attachments/:fileId': {
@@ -64,7 +72,14 @@ function buildDispatchSamples(ids: SampleIds): Samples {
     'GET /office/centres': {},
     'PUT /office/centres/:id': {
       params: { id: region },
-      body: { name: '광주 고객센터', phone: '0620001001', hours: '09:00~18:00', capacity, closedWeekdays: [0], version },
+      body: {
+        name: '광주 고객센터',
+        phone: '0620001001',
+        hours: '09:00~18:00',
+        capacity,
+        closedWeekdays: [0],
+        version,
+      },
     },
     'GET /office/centres/:region/technicians': { params: { region } },
     'GET /office/centres/:region/days': { params: { region }, query: {} },
@@ -81,7 +96,14 @@ function buildRecordSamples(ids: SampleIds): Samples {
   const period = getPeriod(today);
   const schedule = { inspectionDueOn: addDays(today, 90) };
   const range = { query: { from: today, to: ids.visitDate, format: 'csv' } } as const;
-  const row = { id: 'sample-import', customerNo, period, usageM3: 1, amountKrw: 1000, dueDate: addDays(today, 30) };
+  const row = {
+    id: 'sample-import',
+    customerNo,
+    period,
+    usageM3: 1,
+    amountKrw: 1000,
+    dueDate: addDays(today, 30),
+  };
   const csv = `${Object.keys(row).join()}\n${Object.values(row).join()}\n`;
   return {
     'GET /office/customers': { query: { q: customerNo } },

@@ -43,7 +43,11 @@ export function buildPublicSamples(ids: SampleIds): Samples {
       body: { phoneToken: phoneTokens.recovery, name: account.name },
     },
     'POST /auth/recovery/password': {
-      body: { phoneToken: phoneTokens.recovery, loginId: account.loginId, newPassword: NEW_PASSWORD },
+      body: {
+        phoneToken: phoneTokens.recovery,
+        loginId: account.loginId,
+        newPassword: NEW_PASSWORD,
+      },
     },
 
     'GET /payments/:id/return/:client': {

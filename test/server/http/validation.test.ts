@@ -18,3 +18,15 @@ test.for([
 
   await expect(request).rejects.toMatchObject({ status: 422, ...expected });
 });
+
+test.for([
+  ['deep nesting', JSON.parse('['.repeat(17) + ']'.repeat(17)), /nesting/],
+  ['a huge array', Array.from({ length: 5001 }, () => 0), /5000 items/],
+  ['a long run of combining marks', `a${'\u0301\u0323'.repeat(16)}`, /combining marks/],
+])('%s is refused before validation', async ([, payerName, detail], { server }) => {
+  const { api } = await createUser(server);
+
+  const request = api('POST /links', { body: { customerNo: '0012345678', payerName } });
+
+  await expect(request).rejects.toThrow(detail);
+});

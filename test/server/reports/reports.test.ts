@@ -15,7 +15,6 @@ test('a visitor who is signed out can report a gas smell', async ({ server }) =>
 test.for([
   { changes: { location: ' ' }, field: 'location', code: 'required' },
   { changes: { contactPhone: '12' }, field: 'contactPhone', code: 'phoneInvalid' },
-  { changes: { kind: 'digging' }, field: 'startsOn', code: 'required' },
   {
     changes: { kind: 'digging', startsOn: '2027-06-17' },
     field: 'startsOn',

@@ -55,6 +55,69 @@ test("a member's log lists their sign-ins and nobody else's", async ({ server })
   expect(items).toMatchObject([{ actorId: clerk.id, action: 'POST /office/session' }]);
 });
 
+async function getLatestEntry(server: TestServer) {
+  const office = await createOfficeClient(server);
+  const { items } = await office('GET /office/audit-log', { query: {} });
+  return items[0];
+}
+
+test('a request that the role does not allow is logged with its customer', async ({ server }) => {
+  const dispatcher = await createStaffMember(server, 'dispatch');
+
+  await expect(
+    dispatcher.api('GET /office/auto-debits', { query: { customerNo: '00-1234-5678' } }),
+  ).rejects.toThrow();
+
+  expect(await getLatestEntry(server)).toMatchObject({
+    actorId: dispatcher.id,
+    action: 'GET /office/auto-debits',
+    customerNos: ['0012345678'],
+    refusalCode: 'forbidden',
+  });
+});
+
+test('a write that is rolled back is logged', async ({ server }) => {
+  const clerk = await createStaffMember(server, 'billing');
+
+  await expect(
+    clerk.api('DELETE /office/links/:id', { params: { id: randomUUID() } }),
+  ).rejects.toThrow();
+
+  expect(await getLatestEntry(server)).toMatchObject({
+    actorId: clerk.id,
+    refusalCode: 'notFound',
+  });
+});
+
+test('a failed sign-in is logged under the member whose ID was used', async ({ server }) => {
+  const clerk = await createStaffMember(server, 'billing');
+  const body = { ...clerk.getCredentials(), password: 'incorrect password' };
+
+  await expect(server.api('POST /office/session', { body })).rejects.toThrow();
+
+  expect(await getLatestEntry(server)).toMatchObject({
+    actorId: clerk.id,
+    refusalCode: 'staffCredentialsIncorrect',
+  });
+});
+
+test('a sign-in with an unknown ID is logged without that ID', async ({ server }) => {
+  const body = { loginId: 'a password in the ID field', password: 'x', code: '000000' };
+
+  await expect(server.api('POST /office/session', { body })).rejects.toThrow();
+
+  expect(await getLatestEntry(server)).toMatchObject({
+    actorName: 'Unknown ID',
+    target: '/office/session',
+  });
+});
+
+test('a request with no credentials is not logged', async ({ server }) => {
+  await expect(server.api('GET /office/staff')).rejects.toThrow();
+
+  expect(await getLatestEntry(server)).toBeUndefined();
+});
+
 test.for(["update audit_log set actor_name = 'x'", 'delete from audit_log', 'truncate audit_log'])(
   'the database rejects: %s',
   async (statement, { server }) => {

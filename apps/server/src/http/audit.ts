@@ -1,9 +1,10 @@
+import type { ErrorCode } from '@city-gas/contract/types';
+import { parseCustomerNo } from '@city-gas/rules/identifiers';
 import type { Database } from '../db/connection.ts';
-import type { Actor } from './authenticate.ts';
 import { visitStrings } from './json-walk.ts';
 
 export interface AuditEvent {
-  actor: Actor;
+  actor: { id: string; name: string };
   ip: string;
   now: Date;
   /** The endpoint key. */
@@ -12,12 +13,15 @@ export interface AuditEvent {
   target: string;
   /** Every `customerNo` or `no` property in here is recorded as a customer whose data was accessed. */
   data: unknown;
+  refusalCode?: ErrorCode;
 }
 
 export async function appendAuditEntry(db: Database, event: AuditEvent): Promise<void> {
   const customerNos = new Set<string>();
   visitStrings(event.data, (text, propertyName) => {
-    if (propertyName === 'customerNo' || propertyName === 'no') customerNos.add(text);
+    if (propertyName !== 'customerNo' && propertyName !== 'no') return;
+    const verdict = parseCustomerNo(text);
+    if (verdict.ok) customerNos.add(verdict.value);
   });
   await db
     .insertInto('auditLog')
@@ -29,6 +33,7 @@ export async function appendAuditEntry(db: Database, event: AuditEvent): Promise
       action: event.action,
       target: event.target,
       customerNos: [...customerNos],
+      refusalCode: event.refusalCode,
     })
     .execute();
 }

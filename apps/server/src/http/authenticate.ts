@@ -5,6 +5,7 @@ import type { Region } from '@city-gas/rules/regions';
 import { isRoleAllowed, type StaffRole } from '@city-gas/rules/staff';
 import type { FastifyRequest } from 'fastify';
 import type { Services } from '../services.ts';
+import { attributeRequest } from './audit-refusals.ts';
 import { prepareHouseholdQuery } from './household-query.ts';
 import { RequestError } from './request-error.ts';
 import { getBearerTokenHash, hashToken } from './tokens.ts';
@@ -97,10 +98,6 @@ async function authenticateApiKey({ request, services }: Attempt): Promise<Actor
 async function authenticateStaff({ request, services, now }: Attempt): Promise<Actor> {
   const token = request.server.parseCookie(request.headers.cookie ?? '')[STAFF_SESSION_COOKIE];
   if (!token) throw createUnauthenticatedError();
-  // CSRF: a browser attaches the cookie by itself, and names the page's origin on every write.
-  if (request.method !== 'GET' && request.headers.origin !== services.settings.consoleOrigin) {
-    throw new RequestError('forbidden', { detail: 'The Origin header is not the console origin.' });
-  }
   const staff = await services.db
     .selectFrom('staffSessions')
     .innerJoin('staff', 'staff.id', 'staffSessions.staffId')
@@ -112,6 +109,13 @@ async function authenticateStaff({ request, services, now }: Attempt): Promise<A
   return { kind: 'staff', ...staff };
 }
 
+/** CSRF: a browser attaches the cookie by itself, and names the page's origin on every write. */
+function assertConsoleOrigin({ request, services }: Attempt): void {
+  if (request.method !== 'GET' && request.headers.origin !== services.settings.consoleOrigin) {
+    throw new RequestError('forbidden', { detail: 'The Origin header is not the console origin.' });
+  }
+}
+
 /** Identifies the caller, and throws unless `access` admits them. */
 export async function authenticateCaller(access: Access, attempt: Attempt): Promise<Caller> {
   if (access === 'public') return {};
@@ -120,6 +124,8 @@ export async function authenticateCaller(access: Access, attempt: Attempt): Prom
   const actor = attempt.request.headers.authorization
     ? await authenticateApiKey(attempt)
     : await authenticateStaff(attempt);
+  attributeRequest(attempt.request, actor);
+  if (actor.kind === 'staff') assertConsoleOrigin(attempt);
   if (!isRoleAllowed(actor.role, access)) throw new RequestError('forbidden');
   return { actor };
 }

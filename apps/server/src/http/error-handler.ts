@@ -7,6 +7,7 @@ import type {
   FastifyRequest,
   FastifySchemaValidationError,
 } from 'fastify';
+import pg from 'pg';
 import { RequestError } from './request-error.ts';
 
 function isErrorCode(text: string): text is ErrorCode {
@@ -22,11 +23,21 @@ function convertValidationIssue(issue: FastifySchemaValidationError): RequestErr
     : new RequestError('invalidValue', { field, detail: message });
 }
 
-function getProblem(error: FastifyError | RequestError): Problem {
+/** Another device can delete the account between a request's authentication and its insert. */
+function isDeletedUserReference(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === `${error.table}_user_id_fkey`;
+}
+
+export function getProblem(error: FastifyError | RequestError): Problem {
   if (error instanceof RequestError) return error.problem;
   const [issue] = error.validation ?? [];
   if (issue) return convertValidationIssue(issue).problem;
   if (error.statusCode === 413) return new RequestError('bodyTooLarge').problem;
+  if (error.statusCode === 415) {
+    const detail = 'Content-Type must be application/json, or application/octet-stream for a file.';
+    return new RequestError('invalidRequest', { detail }).problem;
+  }
+  if (isDeletedUserReference(error)) return new RequestError('unauthenticated').problem;
   if (error.statusCode && error.statusCode < 500) {
     return new RequestError('invalidRequest', { detail: error.message }).problem;
   }

@@ -14,14 +14,15 @@ const hashKey = (limit: RateLimit) => hash('sha256', limit.key, 'buffer');
 
 /**
  * Counts an attempt against each limit in order, and throws `rateLimited` at the first one that is
- * exceeded. Call it from a route's `prepare` step: a rollback would undo the count.
+ * exceeded. A refused attempt counts against none, so a burst of valid requests locks nobody out.
+ * Call it from a route's `prepare` step: a rollback would undo the count.
  */
 export async function consumeRateLimits(
   db: Database,
   limits: RateLimit[],
   now: Date,
 ): Promise<void> {
-  for (const limit of limits) {
+  for (const [index, limit] of limits.entries()) {
     const isExpired = sql`rate_limits.resets_at <= ${now}`;
     const { attemptCount, resetsAt } = await db
       .insertInto('rateLimits')
@@ -39,6 +40,7 @@ export async function consumeRateLimits(
       .returning(['attemptCount', 'resetsAt'])
       .executeTakeFirstOrThrow();
     if (attemptCount > limit.maxAttempts) {
+      await releaseRateLimits(db, limits.slice(0, index + 1));
       const retryAfterSeconds = Math.ceil((resetsAt.getTime() - now.getTime()) / 1000);
       throw new RequestError('rateLimited', { values: { retryAfterSeconds } });
     }

@@ -22,6 +22,7 @@ import {
   instant,
   language,
   mobilePhoneInput,
+  uuidInput,
 } from '../fields.ts';
 import { createListSchema } from '../pagination.ts';
 
@@ -115,7 +116,7 @@ export const endpoints = {
       loginId: z.string().transform(applyRule(parseNewLoginId)),
       password: newPasswordInput,
       isAtLeast14: z.boolean().refine((isConfirmed) => isConfirmed, 'ageNotConfirmed'),
-      agreedTermsIds: z.array(z.uuid()).max(termsKinds.length),
+      agreedTermsIds: z.array(uuidInput).max(termsKinds.length),
       language: language.default('ko'),
     }),
     response: session,

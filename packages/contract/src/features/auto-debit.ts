@@ -10,6 +10,7 @@ import {
   householdParams,
   idParams,
   instant,
+  uuidInput,
   version,
 } from '../fields.ts';
 import { createListSchema, pageQuery } from '../pagination.ts';
@@ -71,7 +72,7 @@ export const endpoints = {
       accountNo: accountNoInput,
       holderName: createTextInput(MAX_NAME_LENGTH),
       birthDate: z.string().max(20, 'birthDateInvalid').describe('YYYYMMDD or YYYY-MM-DD'),
-      agreedTermsId: z.uuid(),
+      agreedTermsId: uuidInput,
     }),
     response: autoDebit,
   },

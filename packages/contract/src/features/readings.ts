@@ -14,6 +14,7 @@ import {
   householdParams,
   idParams,
   instant,
+  uuidInput,
   version,
 } from '../fields.ts';
 import { createListSchema, pageQuery } from '../pagination.ts';
@@ -108,7 +109,7 @@ export const endpoints = {
     params: householdParams,
     body: z.object({
       value: readingInput,
-      photoId: z.uuid().nullish().describe('Omit it to keep the photo of a submitted reading'),
+      photoId: uuidInput.nullish().describe('Omit it to keep the photo of a submitted reading'),
       isUsageConfirmed: z.boolean().default(false),
     }),
     response: reading,

@@ -73,7 +73,7 @@ export const endpoints = {
       location: createTextInput(MAX_ADDRESS_LENGTH),
       detail: createOptionalTextInput(MAX_REPORT_TEXT_LENGTH),
       contactPhone: phoneInput.describe("For digging, the contractor's phone"),
-      startsOn: calendarDate.nullish().describe('Required for digging'),
+      startsOn: calendarDate.nullish().describe('For digging, the first day of the work'),
     }),
     response: report.pick({ id: true, kind: true, state: true, createdAt: true }),
   },

@@ -20,6 +20,7 @@ import {
   householdParams,
   idParams,
   instant,
+  uuidInput,
   version,
 } from '../fields.ts';
 import { createListSchema, pageQuery } from '../pagination.ts';
@@ -34,7 +35,7 @@ const amountInput = z
 const sharedInput = z.object({
   body: createOptionalTextInput(MAX_REQUEST_TEXT_LENGTH),
   attachments: z
-    .array(z.uuid())
+    .array(uuidInput)
     .default([])
     .transform(applyRule(checkAttachmentCount<string>))
     .meta({ maxItems: MAX_ATTACHMENT_COUNT, description: 'IDs returned by POST /files' }),
@@ -99,7 +100,7 @@ const officeRequestDetail = officeRequest.extend({
 });
 export type OfficeRequestDetail = z.infer<typeof officeRequestDetail>;
 
-const attachmentParams = idParams.extend({ fileId: z.uuid() });
+const attachmentParams = idParams.extend({ fileId: uuidInput });
 
 export const errors = {
   tooManyAttachments: { status: 422, title: 'A request can have at most five attachments.' },

@@ -16,6 +16,7 @@ import {
   emptyResponse,
   idParams,
   instant,
+  uuidInput,
   version,
 } from '../fields.ts';
 import { createListSchema, pageQuery } from '../pagination.ts';
@@ -62,6 +63,7 @@ const auditEntry = z.object({
   action: z.string(),
   target: z.string().nullable(),
   customerNos: z.array(z.string()),
+  refusalCode: z.string().nullable().describe('The error code, if the request was refused'),
 });
 export type AuditEntry = z.infer<typeof auditEntry>;
 
@@ -176,7 +178,7 @@ export const endpoints = {
     access: ['admin'],
     query: pageQuery.extend({
       customerNo: customerNoInput.optional(),
-      actorId: z.uuid().optional(),
+      actorId: uuidInput.optional(),
       date: calendarDate.optional(),
     }),
     response: createListSchema(auditEntry),

@@ -1,5 +1,6 @@
 import type { AuditEntry } from '@city-gas/contract/features/staff';
 import type { Language } from '@city-gas/rules/languages';
+import { unknownActor } from '@city-gas/rules/staff';
 import { Link, Stack } from '@mui/material';
 import { useState } from 'react';
 import { DateInput, SelectInput, TextInput } from 'react-admin';
@@ -8,8 +9,15 @@ import { useLanguage, useMessages } from '../../i18n/messages.ts';
 import { CustomerLink, SecondaryText } from '../../ui/fields.tsx';
 import { Page } from '../../ui/page.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
+import { StateBadge } from '../../ui/state-badge.tsx';
 import { useFormat } from '../../ui/use-format.ts';
-import { actionNames, auditMessages, methodNames, resourceNames } from './audit-messages.ts';
+import {
+  actionNames,
+  auditMessages,
+  denialNames,
+  methodNames,
+  resourceNames,
+} from './audit-messages.ts';
 
 const VISIBLE_CUSTOMER_COUNT = 2;
 
@@ -39,6 +47,18 @@ function ActionCell({ entry }: { entry: AuditEntry }) {
       {describeAction(entry.action, language)}
       {entry.target && <SecondaryText>{formatTarget(entry.target)}</SecondaryText>}
     </>
+  );
+}
+
+function ResultCell({ refusalCode }: AuditEntry) {
+  const t = useMessages(auditMessages);
+  const language = useLanguage();
+  if (!refusalCode) return t.succeeded;
+  const denialName = denialNames[refusalCode];
+  return denialName ? (
+    <StateBadge tone="danger" label={denialName[language]} />
+  ) : (
+    <StateBadge tone="neutral" label={t.refused} />
   );
 }
 
@@ -93,12 +113,13 @@ export function AuditLogPage() {
             label: t.actor,
             render: (entry) => (
               <>
-                <b>{entry.actorName}</b>
+                <b>{entry.actorId === unknownActor.id ? t.unknownActor : entry.actorName}</b>
                 <SecondaryText>{entry.ip}</SecondaryText>
               </>
             ),
           },
           { label: t.action, render: (entry) => <ActionCell entry={entry} /> },
+          { label: t.result, render: (entry) => <ResultCell {...entry} /> },
           { label: t.customerNo, render: (entry) => <CustomersCell {...entry} /> },
         ]}
       />

@@ -9,7 +9,11 @@ export const auditMessages = defineMessages({
     occurredAt: '일시',
     date: '날짜',
     actor: '직원 또는 API 키',
+    unknownActor: '등록되지 않은 아이디',
     action: '작업',
+    result: '결과',
+    succeeded: '성공',
+    refused: '처리 안 됨',
     customerNo: '고객번호',
     moreCustomers: (count: number) => `외 ${count}건`,
   },
@@ -20,7 +24,11 @@ export const auditMessages = defineMessages({
     occurredAt: 'Time',
     date: 'Date',
     actor: 'Staff member or API key',
+    unknownActor: 'Unknown ID',
     action: 'Action',
+    result: 'Result',
+    succeeded: 'Succeeded',
+    refused: 'Refused',
     customerNo: 'Customer number',
     moreCustomers: (count) => `and ${count} more`,
   },
@@ -30,10 +38,18 @@ export const auditMessages = defineMessages({
 export const actionNames: Record<string, Localized> = {
   'office import': { ko: '명령줄에서 자료 올리기', en: 'Imported on the command line' },
   'office export': { ko: '명령줄에서 자료 내려받기', en: 'Exported on the command line' },
-  'POST /office/session': { ko: '로그인', en: 'Signed in' },
+  'POST /office/session': { ko: '로그인', en: 'Sign-in' },
   'DELETE /office/session': { ko: '로그아웃', en: 'Signed out' },
   'POST /office/setup/complete': { ko: '로그인 설정', en: 'Set up their sign-in' },
   'POST /office/staff/:id/reset': { ko: '직원 로그인 초기화', en: 'Reset a member’s sign-in' },
+};
+
+/** The refusals that an auditor looks for, by error code. */
+export const denialNames: Record<string, Localized> = {
+  forbidden: { ko: '권한 없음', en: 'Not permitted' },
+  staffCredentialsIncorrect: { ko: '로그인 실패', en: 'Sign-in failed' },
+  totpCodeUsed: { ko: '이미 쓴 인증 코드', en: 'Code already used' },
+  passwordIncorrect: { ko: '비밀번호 틀림', en: 'Wrong password' },
 };
 
 export const methodNames: Record<string, Localized> = {

@@ -61,6 +61,7 @@ const ko = {
     emptyMessage: '은행이나 자동이체로 낸 요금은 각 청구서에서 볼 수 있어요.',
   },
   errors: {
+    billsOfSeveralContracts: '고객번호가 다른 요금은 따로 납부해 주세요.',
     noBillSelected: '납부할 요금을 선택해 주세요.',
     issuerRequired: '카드사를 선택해 주세요.',
     amountBelowMinimum: '{{minimumKrw}}원부터 결제할 수 있어요. 다음 요금과 함께 납부해 주세요.',
@@ -129,6 +130,7 @@ const en: typeof ko = {
     emptyMessage: 'Payments at a bank or by auto-debit are shown on each bill.',
   },
   errors: {
+    billsOfSeveralContracts: 'Pay the bills of each customer number separately.',
     noBillSelected: 'Choose at least one bill.',
     issuerRequired: 'Choose your card issuer.',
     amountBelowMinimum: 'The smallest payment is ₩{{minimumKrw}}. Pay this with your next bill.',

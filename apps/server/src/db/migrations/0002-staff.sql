@@ -43,7 +43,9 @@ create table audit_log (
   ip text not null,
   action text not null,
   target text,
-  customer_nos text[] not null
+  customer_nos text[] not null,
+  -- The error code of a refused request. Null for one that succeeded.
+  refusal_code text
 );
 create index on audit_log (occurred_at, id);
 create index on audit_log (actor_id, occurred_at, id);

@@ -1,4 +1,5 @@
 import { CODE_RESEND_SECONDS, normalizeLoginId } from '@city-gas/rules/accounts';
+import { getClientNetwork } from '../../http/client-network.ts';
 import type { RateLimit } from '../../http/rate-limit.ts';
 
 const QUARTER_HOUR = 900;
@@ -11,7 +12,7 @@ const DAY = 86_400;
 export function getSignInFailureLimits(loginId: string, ip: string): RateLimit[] {
   const subject = normalizeLoginId(loginId);
   return [
-    { key: `sign-in:ip:${ip}`, maxAttempts: 300, windowSeconds: QUARTER_HOUR },
+    { key: `sign-in:ip:${getClientNetwork(ip)}`, maxAttempts: 300, windowSeconds: QUARTER_HOUR },
     { key: `sign-in:id:${subject}`, maxAttempts: 10, windowSeconds: QUARTER_HOUR },
     { key: `sign-in:id-daily:${subject}`, maxAttempts: 100, windowSeconds: DAY },
   ];
@@ -23,7 +24,7 @@ export function getPasswordFailureLimits(userId: string): RateLimit[] {
 
 export function getCodeLimits(phone: string, ip: string, codesPerDay: number): RateLimit[] {
   return [
-    { key: `code:ip:${ip}`, maxAttempts: 300, windowSeconds: HOUR },
+    { key: `code:ip:${getClientNetwork(ip)}`, maxAttempts: 300, windowSeconds: HOUR },
     { key: `code:resend:${phone}`, maxAttempts: 1, windowSeconds: CODE_RESEND_SECONDS },
     { key: `code:phone:${phone}`, maxAttempts: 10, windowSeconds: DAY },
     { key: 'code:total', maxAttempts: codesPerDay, windowSeconds: DAY },

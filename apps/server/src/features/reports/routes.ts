@@ -1,4 +1,5 @@
 import { checkDiggingDate } from '@city-gas/rules/reports';
+import { getClientNetwork } from '../../http/client-network.ts';
 import { consumeRateLimits } from '../../http/rate-limit.ts';
 import { enforceVerdict, RequestError } from '../../http/request-error.ts';
 import type { RouteContext } from '../../http/route-context.ts';
@@ -12,7 +13,10 @@ const REPORTS_PER_IP_PER_HOUR = 20;
 async function limitReports(context: RouteContext<'POST /reports'>): Promise<void> {
   const { services, db, now, request, body } = context;
   const limits = [
-    { key: `report:${body.kind}:ip:${request.ip}`, maxAttempts: REPORTS_PER_IP_PER_HOUR },
+    {
+      key: `report:${body.kind}:ip:${getClientNetwork(request.ip)}`,
+      maxAttempts: REPORTS_PER_IP_PER_HOUR,
+    },
     {
       key: `report:${body.kind}:phone:${body.contactPhone}`,
       maxAttempts: REPORTS_PER_PHONE_PER_HOUR,
@@ -35,9 +39,10 @@ export function addReportRoutes(router: Router): void {
     async handle(context) {
       const { db, now, today, body } = context;
       const isGasSmell = body.kind === 'gasSmell';
-      const startsOn = isGasSmell
-        ? null
-        : enforceVerdict(checkDiggingDate(body.startsOn, today), 'startsOn');
+      const startsOn =
+        isGasSmell || !body.startsOn
+          ? null
+          : enforceVerdict(checkDiggingDate(body.startsOn, today), 'startsOn');
       const report = await db
         .insertInto('reports')
         .values({ ...body, startsOn, createdAt: now, nextPageAt: isGasSmell ? now : null })

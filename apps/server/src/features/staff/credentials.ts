@@ -1,3 +1,6 @@
+import { unknownActor } from '@city-gas/rules/staff';
+import { attributeRequest } from '../../http/audit-refusals.ts';
+import { getClientNetwork } from '../../http/client-network.ts';
 import { consumeRateLimits, type RateLimit, releaseRateLimits } from '../../http/rate-limit.ts';
 import { createNotFoundError, RequestError } from '../../http/request-error.ts';
 import type { RouteContext } from '../../http/route-context.ts';
@@ -17,18 +20,22 @@ function createFailureLimit(key: string, maxAttempts: number): RateLimit {
 export async function verifyCredentials(context: RouteContext<'POST /office/session'>) {
   const { db, services, request, body, now } = context;
   const limits = [
-    createFailureLimit(`staff-sign-in:ip:${request.ip}`, MAX_FAILURES_PER_ADDRESS),
+    createFailureLimit(
+      `staff-sign-in:ip:${getClientNetwork(request.ip)}`,
+      MAX_FAILURES_PER_ADDRESS,
+    ),
     createFailureLimit(`staff-sign-in:id:${body.loginId}`, MAX_FAILURES_PER_MEMBER),
   ];
   await consumeRateLimits(db, limits, now);
 
   const member = await db
     .selectFrom('staff')
-    .select(['id', 'passwordHash', 'totpSecretEncrypted'])
+    .select(['id', 'name', 'disabledAt', 'passwordHash', 'totpSecretEncrypted'])
     .where('loginId', '=', body.loginId)
-    .where('disabledAt', 'is', null)
     .executeTakeFirst();
-  if (!member?.passwordHash || !member.totpSecretEncrypted) {
+  // After the rate limit, which thereby bounds the entries that an anonymous caller can cause.
+  attributeRequest(request, member ?? unknownActor);
+  if (!member?.passwordHash || !member.totpSecretEncrypted || member.disabledAt) {
     // Takes as long as a verification, so the response time does not reveal which IDs exist.
     await hashPassword(body.password);
     throw new RequestError('staffCredentialsIncorrect');

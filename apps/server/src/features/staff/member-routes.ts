@@ -16,8 +16,7 @@ async function assertNotLastAdmin(db: Database, staffId: string): Promise<void> 
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  if (admins.length === 1 && admins[0]?.id === staffId.toLowerCase())
-    throw new RequestError('lastAdmin');
+  if (admins.length === 1 && admins[0]?.id === staffId) throw new RequestError('lastAdmin');
 }
 
 async function updateMember({ db, params, body, now }: RouteContext<'PATCH /office/staff/:id'>) {

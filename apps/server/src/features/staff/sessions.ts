@@ -38,7 +38,7 @@ export async function startSession(context: HttpContext, staffId: string): Promi
 export async function signInMember(context: HttpContext, member: StaffSession): Promise<void> {
   const { db, request, now } = context;
   await appendAuditEntry(db, {
-    actor: { kind: 'staff', ...member },
+    actor: member,
     ip: request.ip,
     now,
     action: `${request.method} ${request.routeOptions.url}`,

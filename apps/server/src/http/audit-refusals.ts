@@ -1,0 +1,30 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Services } from '../services.ts';
+import { appendAuditEntry, type AuditEvent } from './audit.ts';
+import { getProblem } from './error-handler.ts';
+
+const actors = new WeakMap<FastifyRequest, AuditEvent['actor']>();
+
+/** From this call on, a refusal of `request` is written to the audit log under `actor`. */
+export function attributeRequest(request: FastifyRequest, actor: AuditEvent['actor']): void {
+  actors.set(request, actor);
+}
+
+/** A request with no actor is not logged, so that an anonymous caller cannot fill the log. */
+export function registerRefusalAudit(app: FastifyInstance, { db, clock }: Services): void {
+  app.addHook('onError', async (request, _reply, error) => {
+    const actor = actors.get(request);
+    if (!actor) return;
+    await appendAuditEntry(db, {
+      actor,
+      ip: request.ip,
+      now: clock.now(),
+      action: `${request.method} ${request.routeOptions.url}`,
+      target: request.url,
+      data: [request.params, request.query],
+      refusalCode: getProblem(error).code,
+    }).catch((auditError: unknown) =>
+      request.log.error({ err: auditError }, 'Failed to audit a refusal'),
+    );
+  });
+}
