@@ -35,6 +35,7 @@ export async function loadSampleData({ services, standIns }: DevContext): Promis
     for (const loadSample of [
       loadSampleTerms,
       loadSampleNotices,
+      loadSampleOnCallList,
       loadSampleCustomers,
       loadSampleVisits,
       loadSampleRequest,

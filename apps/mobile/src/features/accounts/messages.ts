@@ -15,6 +15,7 @@ const ko = {
   deleteAccount: '회원 탈퇴',
   signIn: {
     title: '로그인',
+    welcome: '가스요금 납부부터\n검침, 이사 예약까지',
     websiteHint: '홈페이지 아이디로도 로그인할 수 있어요.',
     otherLanguage: 'English',
   },
@@ -113,6 +114,7 @@ const en: typeof ko = {
   deleteAccount: 'Delete account',
   signIn: {
     title: 'Sign in',
+    welcome: 'Your gas bills, readings and visits in one place',
     websiteHint: 'Your website ID works here too.',
     otherLanguage: '한국어',
   },

@@ -4,40 +4,33 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSubmit } from '../../api/use-submit';
-import { buildSettings } from '../../build-settings';
 import { createTextSchema } from '../../forms/schemas';
 import { SubmitButton } from '../../forms/submit-button';
 import { TextField } from '../../forms/text-field';
 import { useAppForm } from '../../forms/use-app-form';
 import { chooseLanguage, useLanguage } from '../../i18n/language';
 import { startSession, useIsSignedIn } from '../../session';
+import { BrandBar } from '../../ui/brand-bar';
 import { Button } from '../../ui/button';
 import { EmergencyCallButton } from '../../ui/call-button';
 import { FaceplateScreen } from '../../ui/faceplate-screen';
-import { Column, layout } from '../../ui/layout';
+import { Column, layout, useIsNarrow } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { GuestMenu } from './guest-menu';
 import { useNextPath } from './navigation';
 import { CurrentPasswordField, currentPasswordSchema } from './password-fields';
 
-function SignInFaceplate() {
+function SignInFaceplate({ hasCallButton }: { hasCallButton: boolean }) {
   const { t } = useTranslation('accounts');
   const language = useLanguage();
+  const switchLanguage = () => chooseLanguage(language === 'ko' ? 'en' : 'ko');
   return (
-    <Column>
-      <View style={layout.spread}>
-        <Text variant="title" headingLevel={1}>
-          {buildSettings.supplierName[language]}
-        </Text>
-        <Button
-          variant="link"
-          icon={Globe}
-          label={t('signIn.otherLanguage')}
-          onPress={() => chooseLanguage(language === 'ko' ? 'en' : 'ko')}
-        />
-      </View>
-      <EmergencyCallButton />
-    </Column>
+    <>
+      <BrandBar
+        action={{ icon: Globe, label: t('signIn.otherLanguage'), onPress: switchLanguage }}
+      />
+      {hasCallButton ? <EmergencyCallButton /> : <Text variant="title">{t('signIn.welcome')}</Text>}
+    </>
   );
 }
 
@@ -45,6 +38,8 @@ export function SignInScreen() {
   const { t } = useTranslation('accounts');
   const isSignedIn = useIsSignedIn();
   const next = useNextPath();
+  // Large text would push a call button below the form out of sight.
+  const isNarrow = useIsNarrow();
   const form = useAppForm({
     defaultValues: { loginId: '', password: '' },
     schemas: { loginId: createTextSchema(MAX_LOGIN_ID_LENGTH), password: currentPasswordSchema },
@@ -60,7 +55,7 @@ export function SignInScreen() {
   return (
     <FaceplateScreen
       title={t('signIn.title')}
-      faceplate={<SignInFaceplate />}
+      faceplate={<SignInFaceplate hasCallButton={isNarrow} />}
       footer={
         <SubmitButton submission={submission} label={t('signIn.title')} onPress={submitForm} />
       }
@@ -95,6 +90,7 @@ export function SignInScreen() {
           />
         </View>
       </Column>
+      {!isNarrow && <EmergencyCallButton />}
       <GuestMenu />
     </FaceplateScreen>
   );

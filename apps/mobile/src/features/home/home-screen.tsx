@@ -1,8 +1,10 @@
 import type { Link } from '@city-gas/contract/features/links';
 import { router } from 'expo-router';
+import Menu from 'lucide-react-native/icons/menu';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/use-api-query';
+import { BrandBar } from '../../ui/brand-bar';
 import { Button } from '../../ui/button';
 import { EmergencyCallButton } from '../../ui/call-button';
 import { FaceplateScreen } from '../../ui/faceplate-screen';
@@ -11,7 +13,6 @@ import { QueryView } from '../../ui/query-view';
 import { Text } from '../../ui/text';
 import { cacheLinks, useLinks, useSelectedLink } from '../links/queries';
 import { UnseenPayment } from '../pay/unseen-payment';
-import { HomeToolbar } from './home-toolbar';
 import { NumberSwitcher } from './number-switcher';
 import { PriorityCard } from './priority-card';
 import { Tiles } from './tiles';
@@ -69,7 +70,9 @@ export function HomeScreen() {
       title={t('title')}
       faceplate={
         <>
-          <HomeToolbar />
+          <BrandBar
+            action={{ icon: Menu, label: t('menu.title'), onPress: () => router.push('/menu') }}
+          />
           {link ? <LinkedFaceplate link={link} /> : <EmptyFaceplate />}
         </>
       }
