@@ -4,7 +4,6 @@ import { calendarDate } from '@city-gas/contract/fields';
 import { type CalendarDate, getSeoulDate } from '@city-gas/rules/calendar';
 import { exportFormats, type ExportKind, exportKinds } from '@city-gas/rules/exports';
 import { Argument, type Command, InvalidArgumentError } from 'commander';
-import { createExport } from '../src/features/exports/create-export.ts';
 import { createAuditEvent } from './audit-event.ts';
 import { loadCipher } from './cipher.ts';
 import { CommandError } from './command-error.ts';
@@ -28,6 +27,8 @@ async function exportFile(
   const { from = getSeoulDate(auditEvent.now), to = from } = options;
   const cipher = kind === 'mandates' ? loadCipher() : undefined;
 
+  // Loaded here, so that the other commands start without the xlsx writer.
+  const { createExport } = await import('../src/features/exports/create-export.ts');
   // Renamed when it is complete, so that an ERP never reads half a file.
   const partialPath = `${filePath}.partial`;
   try {

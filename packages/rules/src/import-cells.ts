@@ -7,8 +7,9 @@ import { acceptValue, refuseWith, type Verdict } from './verdict.ts';
 export type CellParser<Value> = (text: string) => Verdict<ImportCause, Value>;
 
 const SCIENTIFIC_NOTATION = /^-?\d(\.\d+e[+-]?|e[+-])\d+$/i;
+const PLAIN_NUMBER = /^\d+(\.\d+)?$/;
 // CP949 shows a backslash as the won sign. NFKC has already turned ㎥ into m3.
-const NUMBER = /^(-?)[₩\\]?(\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d+))?(?:원|m3|mj)?$/i;
+const FORMATTED_NUMBER = /^(-?)[₩\\]?(\d+|[1-9]\d{0,2}(?:,\d{3})+)(\.\d+)?(?:원|m3|mj)?$/i;
 const MAX_DECIMAL_COUNT = 6;
 
 /** Returns the form in which headers and choices are compared. It drops a unit such as `(원)`. */
@@ -41,16 +42,23 @@ export const parseCustomerNoCell: CellParser<string> = (text) => {
   return /^\d{1,9}$/.test(stripSeparators(text)) ? refuseWith('leadingZerosLost') : verdict;
 };
 
+function stripNumberFormat(text: string): string | undefined {
+  const match = FORMATTED_NUMBER.exec(text.normalize('NFKC').replaceAll(' ', ''));
+  return match?.slice(1).join('').replaceAll(',', '');
+}
+
 function parseNumber(
   text: string,
   min: number,
   max: number,
 ): Verdict<ImportCause, { number: number; decimals: string }> {
-  const match = NUMBER.exec(text.normalize('NFKC').replaceAll(' ', ''));
-  if (!match)
+  const plainText = PLAIN_NUMBER.test(text) ? text : stripNumberFormat(text);
+  if (!plainText) {
     return refuseWith(SCIENTIFIC_NOTATION.test(text) ? 'scientificNotation' : 'numberInvalid');
-  const [, sign, digits = '', decimals = ''] = match;
-  const number = Number(`${sign}${digits.replaceAll(',', '')}.${decimals}`);
+  }
+  const number = Number(plainText);
+  const pointIndex = plainText.indexOf('.');
+  const decimals = pointIndex < 0 ? '' : plainText.slice(pointIndex + 1);
   if (number < min || number > max) return refuseWith('numberOutOfRange', { min, max });
   return acceptValue({ number, decimals });
 }

@@ -1,4 +1,4 @@
-import { type CalendarDate, getLastDate, getPeriod, type Period } from './calendar.ts';
+import { type CalendarDate, getPeriod, type Period } from './calendar.ts';
 import type { CellParser } from './import-cells.ts';
 import { acceptValue, refuseWith } from './verdict.ts';
 
@@ -28,8 +28,10 @@ export const parseDateCell: CellParser<CalendarDate> = (text) => {
   const [, year, month, day = ''] =
     SEPARATED_DATE.exec(datePart) ?? COMPACT_DATE.exec(datePart) ?? [];
   const period = buildPeriod(year, month);
+  if (!period || Number(day) === 0) return refuseWith('dateInvalid');
   const date = `${period}-${day.padStart(2, '0')}`;
-  return period && Number(day) > 0 && date <= getLastDate(period)
+  // `Date` moves a day that the month does not have into the next month.
+  return new Date(date).getUTCDate() === Number(day)
     ? acceptValue(date)
     : refuseWith('dateInvalid');
 };

@@ -1,21 +1,14 @@
-import { execFile } from 'node:child_process';
 import { mkdtempDisposable, readFile, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { expect, onTestFinished } from 'vitest';
 import { createScratchDatabase, dropDatabase } from '../../../dev/postgres.ts';
 import { createBill, createContract } from '../../support/factories.ts';
 import { generateBillLines, getSamplePath, listStoredBills } from '../../support/imports.ts';
+import { runOffice } from '../../support/office.ts';
 import { test } from '../../support/server-test.ts';
 
 const POLL_OPTIONS = { timeout: 45_000, interval: 200 };
-
-function runOffice(databaseUrl: string | undefined, ...commandArguments: string[]) {
-  return promisify(execFile)(process.execPath, ['apps/server/office.ts', ...commandArguments], {
-    env: { ...process.env, DATABASE_URL: databaseUrl },
-  });
-}
 
 test('the sample files load into an empty database', async () => {
   const { name, url } = await createScratchDatabase();

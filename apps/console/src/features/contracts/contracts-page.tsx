@@ -21,8 +21,8 @@ export function ContractsPage() {
         columns={[
           {
             label: t.customerNo,
-            render: ({ customerNo, payerName }) => (
-              <CustomerLink customerNo={customerNo} name={payerName} />
+            render: ({ id, customerNo, payerName }) => (
+              <CustomerLink customerNo={customerNo} name={payerName} contractId={id} />
             ),
           },
           { label: t.region, render: (contract) => format.region(contract.region) },

@@ -1,5 +1,5 @@
 import type { ExportQuery } from '@city-gas/contract/features/exports';
-import { getSeoulDate } from '@city-gas/rules/calendar';
+import type { CalendarDate } from '@city-gas/rules/calendar';
 import {
   type ExportFormat,
   exportFormats,
@@ -10,21 +10,20 @@ import { isRoleAllowed } from '@city-gas/rules/staff';
 import { MenuItem, Stack, TextField } from '@mui/material';
 import { useState } from 'react';
 import { useSession } from '../../api/auth-provider.ts';
+import { useApiQuery } from '../../api/hooks.ts';
 import { useMessages } from '../../i18n/messages.ts';
 import { ItemTable } from '../../ui/item-table.tsx';
 import { Page } from '../../ui/page.tsx';
+import { QueryView } from '../../ui/query-view.tsx';
 import { DownloadButton } from './download-button.tsx';
 import { messages } from './messages.ts';
 
-export function ExportsPage() {
+function ExportList({ today }: { today: CalendarDate }) {
   const t = useMessages(messages);
   const role = useSession()?.role;
-  const [query, setQuery] = useState<ExportQuery>(() => {
-    const today = getSeoulDate(new Date());
-    return { from: today, to: today, format: 'xlsx' };
-  });
+  const [query, setQuery] = useState<ExportQuery>({ from: today, to: today, format: 'xlsx' });
   return (
-    <Page title={t.title} description={t.description}>
+    <>
       <Stack direction="row" sx={{ flexWrap: 'wrap', gap: 1.5 }}>
         {(['from', 'to'] as const).map((name) => (
           <TextField
@@ -64,6 +63,16 @@ export function ExportsPage() {
           },
         ]}
       />
+    </>
+  );
+}
+
+export function ExportsPage() {
+  const t = useMessages(messages);
+  const overview = useApiQuery('GET /office/overview', {});
+  return (
+    <Page title={t.title} description={t.description}>
+      <QueryView query={overview}>{({ today }) => <ExportList today={today} />}</QueryView>
     </Page>
   );
 }

@@ -1,5 +1,4 @@
 import { pipeline } from 'node:stream/promises';
-import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
@@ -17,14 +16,22 @@ export interface CopyData {
   csv: string;
 }
 
+/** Formats a field for COPY's CSV format. csv-stringify took a fifth of an import's CPU time. */
+function formatField(value: unknown): string {
+  if (value === null || value === undefined) return '';
+  if (typeof value === 'number' || typeof value === 'boolean') return String(value);
+  if (value instanceof Date) return value.toISOString();
+  const text = typeof value === 'string' ? value : JSON.stringify(value);
+  return /[",\r\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+}
+
 /** A property that only some of the records have is NULL in the others. */
 export function serializeRecords(records: TableRecord[]): CopyData {
   const columnNames = Object.keys(Object.assign({}, ...records));
-  const rows = records.map((record) => columnNames.map((name) => record[name]));
-  return {
-    columnNames,
-    csv: stringify(rows, { cast: { boolean: String, date: (date) => date.toISOString() } }),
-  };
+  const lines = records.map((record) =>
+    columnNames.map((name) => formatField(record[name])).join(),
+  );
+  return { columnNames, csv: lines.join('\n') };
 }
 
 export async function copyIntoTable(

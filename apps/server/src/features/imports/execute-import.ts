@@ -14,7 +14,7 @@ import { billImporter } from './kinds/bills.ts';
 import { contractImporter } from './kinds/contracts.ts';
 import type { Importer } from './kinds/importer.ts';
 import { receiptImporter } from './kinds/receipts.ts';
-import { planBatches } from './plan-batches.ts';
+import { lookUpBatches, planBatches } from './plan-batches.ts';
 import type { ImportJob, ProgressListener } from './run-import.ts';
 import { addBatch, addErrors, createEmptySummary } from './summary.ts';
 
@@ -24,10 +24,12 @@ const importers: { [Kind in ImportKind]: Importer<Kind> } = {
   receipts: receiptImporter,
 };
 
-/** With two connections, PostgreSQL checks one batch while it writes the previous one. */
+/** With separate connections, PostgreSQL checks one batch while it writes an earlier one. */
 interface ImportConnections {
-  /** Reads the stored data, outside any transaction. */
-  reader: Database;
+  /** Reads the stored data. */
+  pool: Database;
+  /** One connection outside any transaction, which holds the import's lock and the keys seen so far. */
+  session: Database;
   /** The one transaction that makes every change. */
   writer: CopyTransaction;
 }
@@ -50,7 +52,7 @@ async function auditStagedRows(db: Database, job: ImportJob): Promise<void> {
 
 /** Runs `job` up to the commit. The caller commits `writer` if the returned state is `imported`. */
 export async function executeImport<Kind extends ImportKind>(
-  { reader, writer }: ImportConnections,
+  { pool, session, writer }: ImportConnections,
   job: ImportJob & { kind: Kind },
   onProgress: ProgressListener,
 ): Promise<{ importId: number; state: ImportState }> {
@@ -61,7 +63,7 @@ export async function executeImport<Kind extends ImportKind>(
   const summary = createEmptySummary();
   const fileName = source.type === 'file' ? source.fileName : null;
   const importId = await recordImportStart(
-    reader,
+    session,
     { kind, fileName, actorName: actor.name, isPreview, summary },
     now,
   );
@@ -74,7 +76,12 @@ export async function executeImport<Kind extends ImportKind>(
   let columnNames: string[] = [];
   try {
     const parsedBatches = prefetchItems(parseSource<Kind>(kind, source));
-    const plannedBatches = planBatches({ ...context, db: reader }, importer, parsedBatches);
+    const plannableBatches = lookUpBatches(
+      { ...context, db: pool, session },
+      importer,
+      parsedBatches,
+    );
+    const plannedBatches = planBatches(importer, prefetchItems(plannableBatches));
     for await (const batch of prefetchItems(plannedBatches)) {
       columnNames = batch.header.columns.map((column) => column.name);
       addBatch(summary, batch);
@@ -99,7 +106,7 @@ export async function executeImport<Kind extends ImportKind>(
     await importer.applyStagedRows(context, columnNames);
   }
   // The history says `imported` if and only if the data is committed.
-  const historyDb = state === 'imported' ? writer.db : reader;
+  const historyDb = state === 'imported' ? writer.db : session;
   await recordImportEnd(historyDb, importId, { state, summary });
   return { importId, state };
 }

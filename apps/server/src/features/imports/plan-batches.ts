@@ -7,12 +7,18 @@ import { type CopyData, serializeRecords } from './copy-records.ts';
 import type { Header } from './input/header.ts';
 import type { ParsedBatch } from './input/parse-rows.ts';
 import {
+  buildTextArray,
   type ImportContext,
   type Importer,
   refuseRow,
+  type RowPlan,
   type RowRefusal,
   type TableRecord,
 } from './kinds/importer.ts';
+
+interface PlannableBatch<Kind extends ImportKind> extends ParsedBatch<Kind> {
+  planRow: (row: ImportRow<Kind>) => RowPlan;
+}
 
 export interface PlannedBatch {
   header: Header;
@@ -33,7 +39,8 @@ async function findRepeatedRows<Kind extends ImportKind>(
   rows: ImportRow<Kind>[],
 ): Promise<Map<number, RowRefusal>> {
   const keys = rows.map((row) => keyColumns.map((name) => row[name]).join('\t'));
-  const batch = sql`unnest(${keys}::text[], ${rows.map((row) => row.rowNo)}::int[]) as batch (key, row_no)`;
+  const rowNos = buildTextArray(rows.map((row) => row.rowNo));
+  const batch = sql`unnest(${buildTextArray(keys)}, ${rowNos}::int[]) as batch (key, row_no)`;
   const { numAffectedRows } = await sql`
     insert into seen_keys select * from ${batch} on conflict do nothing`.execute(db);
   if (Number(numAffectedRows) === rows.length) return new Map();
@@ -50,26 +57,38 @@ async function findRepeatedRows<Kind extends ImportKind>(
   );
 }
 
-/** Compares each batch with the stored data. It writes only a temporary table, and locks no row. */
-export async function* planBatches<Kind extends ImportKind>(
-  context: ImportContext,
+/**
+ * Looks up what is stored about each batch. It writes only a temporary table in `session`, and locks
+ * no row.
+ */
+export async function* lookUpBatches<Kind extends ImportKind>(
+  { session, ...context }: ImportContext & { session: Database },
   importer: Importer<Kind>,
   batches: AsyncIterable<ParsedBatch<Kind>>,
-): AsyncIterable<PlannedBatch> {
-  const { db } = context;
-  await sql`create temporary table seen_keys (key text collate "C" primary key, row_no integer)`.execute(
-    db,
-  );
+): AsyncIterable<PlannableBatch<Kind>> {
+  await sql`
+    create temporary table seen_keys (key text collate "C" primary key, row_no integer)
+  `.execute(session);
+  for await (const batch of batches) {
+    const [repeatedRows, planRow] = await Promise.all([
+      findRepeatedRows(session, importer, batch.rows),
+      importer.createPlanner(context, batch.rows),
+    ]);
+    yield { ...batch, planRow: (row) => repeatedRows.get(row.rowNo) ?? planRow(row) };
+  }
+}
 
-  for await (const { header, progress, rows, rowCount, errors } of batches) {
-    const repeatedRows = await findRepeatedRows(db, importer, rows);
-    const planRow = await importer.createPlanner(context, rows);
+export async function* planBatches<Kind extends ImportKind>(
+  importer: Importer<Kind>,
+  batches: AsyncIterable<PlannableBatch<Kind>>,
+): AsyncIterable<PlannedBatch> {
+  for await (const { header, progress, rows, rowCount, errors, planRow } of batches) {
     const created: TableRecord[] = [];
     const updated: TableRecord[] = [];
     let unchangedCount = 0;
     let totalKrw = 0;
     for (const row of rows) {
-      const plan = repeatedRows.get(row.rowNo) ?? planRow(row);
+      const plan = planRow(row);
       if (plan.action === 'refuse') {
         errors.push({
           rowNo: row.rowNo,

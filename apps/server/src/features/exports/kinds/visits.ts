@@ -1,5 +1,5 @@
 import { regionNames } from '@city-gas/rules/regions';
-import { visitSlotNames, visitTypeNames } from '@city-gas/rules/visits';
+import { visitSlotNames, visitStateNames, visitTypeNames } from '@city-gas/rules/visits';
 import { createRowSource, type Exporter } from './exporter.ts';
 
 export const visitExporter: Exporter = {
@@ -23,13 +23,7 @@ export const visitExporter: Exporter = {
     slot: visitSlotNames,
     region: regionNames,
     type: visitTypeNames,
-    state: {
-      requested: { ko: '접수' },
-      confirmed: { ko: '확정' },
-      changed: { ko: '변경' },
-      done: { ko: '완료' },
-      cancelled: { ko: '취소' },
-    },
+    state: visitStateNames,
   },
 
   listSources(db, { from, to }) {

@@ -22,38 +22,58 @@ export interface ParsedBatch<Kind extends ImportKind> {
 }
 
 function parseCell(column: ImportColumn, cell: string) {
-  const text = cell.trim().replace(EXCEL_TEXT_WRAPPER, '$1$2');
+  let text = cell.trim();
+  if (EXCEL_TEXT_WRAPPER.test(text)) text = text.replace(EXCEL_TEXT_WRAPPER, '$1$2');
   if (text !== '' && text !== '-') return column.parseCell(text);
   return column.isRequired ? refuseWith('required') : acceptValue(null);
 }
 
-function parseRow(header: Header, { rowNo, cells }: TableRow) {
-  const row: Record<string, unknown> = { rowNo };
-  const errors: ImportError[] = [];
-  if (cells.slice(header.cells.length).some((cell) => cell?.trim())) {
-    errors.push({ rowNo, column: null, cause: 'tooManyCells', values: {} });
-    return { row, errors };
-  }
-  for (const column of header.columns) {
-    const cell = cells[column.cellIndex];
-    if (cell === undefined && !column.isRequired) continue;
-    const verdict = parseCell(column, cell ?? '');
-    if (verdict.ok) {
-      row[column.name] = verdict.value;
-    } else {
-      const values = { ...verdict.values, text: cell?.slice(0, MAX_QUOTED_TEXT_LENGTH) ?? '' };
-      errors.push({ rowNo, column: column.name, cause: verdict.reason, values });
+/** Caches the last result, because a month or a due date is usually the same in every row. */
+function createCellReader(column: ImportColumn) {
+  let lastCell = '';
+  let lastVerdict = parseCell(column, lastCell);
+  return (cell: string) => {
+    if (cell !== lastCell) lastVerdict = parseCell(column, cell);
+    lastCell = cell;
+    return lastVerdict;
+  };
+}
+
+function createRowParser(header: Header) {
+  const columns = header.columns.map((column) => ({
+    ...column,
+    readCell: createCellReader(column),
+  }));
+  return ({ rowNo, cells }: TableRow) => {
+    const row: Record<string, unknown> = { rowNo };
+    const errors: ImportError[] = [];
+    if (cells.slice(header.cells.length).some((cell) => cell?.trim())) {
+      errors.push({ rowNo, column: null, cause: 'tooManyCells', values: {} });
+      return { row, errors };
     }
-  }
-  return { row, errors };
+    for (const column of columns) {
+      const cell = cells[column.cellIndex];
+      if (cell === undefined && !column.isRequired) continue;
+      const verdict = column.readCell(cell ?? '');
+      if (verdict.ok) {
+        row[column.name] = verdict.value;
+      } else {
+        const values = { ...verdict.values, text: cell?.slice(0, MAX_QUOTED_TEXT_LENGTH) ?? '' };
+        errors.push({ rowNo, column: column.name, cause: verdict.reason, values });
+      }
+    }
+    return { row, errors };
+  };
 }
 
 /** Recognizes an empty row, a row of totals, and the header repeated on a later page. */
 function isLayoutRow(header: Header, { cells }: TableRow): boolean {
-  const filledCells = cells.map((cell) => cell?.trim() ?? '').filter(Boolean);
-  if (!filledCells[0]) return true;
-  const requiredColumnCount = header.columns.filter((column) => column.isRequired).length;
-  if (TOTAL_LABEL.test(filledCells[0]) && filledCells.length < requiredColumnCount) return true;
+  const firstText = cells.map((cell) => cell?.trim()).find(Boolean);
+  if (!firstText) return true;
+  const isIncomplete = header.columns.some(
+    (column) => column.isRequired && !cells[column.cellIndex]?.trim(),
+  );
+  if (isIncomplete && TOTAL_LABEL.test(firstText)) return true;
   return header.cells.every((cell, index) => cell === cells[index]);
 }
 
@@ -65,9 +85,10 @@ export async function* parseSource<Kind extends ImportKind>(
   for await (const { rows, progress } of readSource(kind, source)) {
     header ??= requireHeader(kind, rows);
     const batch: ParsedBatch<Kind> = { header, rows: [], rowCount: 0, errors: [], progress };
+    const parseRow = createRowParser(header);
     for (const tableRow of rows) {
       if (tableRow.rowNo <= header.rowNo) continue;
-      const { row, errors } = parseRow(header, tableRow);
+      const { row, errors } = parseRow(tableRow);
       if (errors.length > 0 && source.type === 'file' && isLayoutRow(header, tableRow)) continue;
       batch.rowCount += 1;
       batch.errors.push(...errors);

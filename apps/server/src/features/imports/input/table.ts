@@ -1,8 +1,8 @@
 import type { ImportCause, ImportError } from '@city-gas/rules/import-errors';
 import type { RefusalValues } from '@city-gas/rules/verdict';
 
-/** The rows in one database round trip. */
-export const BATCH_ROW_COUNT = 5000;
+/** The rows in one database round trip. Larger batches outlive V8's young generation. */
+export const BATCH_ROW_COUNT = 2000;
 
 export interface TableRow {
   rowNo: number;

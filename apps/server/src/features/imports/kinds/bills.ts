@@ -3,7 +3,7 @@ import { chooseBilledContract } from '@city-gas/rules/contracts';
 import type { ImportRow } from '@city-gas/rules/import-columns';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/connection.ts';
-import { hasChanges, type Importer, refuseRow } from './importer.ts';
+import { buildTextArray, hasChanges, type Importer, refuseRow } from './importer.ts';
 
 /** The columns of the input that identify the bill or its contract, and so are never updated. */
 const identifyingColumns = ['id', 'customerNo', 'contractStartsOn'];
@@ -18,7 +18,11 @@ async function loadContractsByNo(db: Database, rows: ImportRow<'bills'>[]) {
     )
     .select(['contracts.id', 'customerNo', 'startsOn', 'endsOn'])
     .select(sql<boolean>`auto_debits.id is not null`.as('hasMandate'))
-    .where('customerNo', '=', sql<string>`any(${rows.map((row) => row.customerNo)})`)
+    .where(
+      'customerNo',
+      '=',
+      sql<string>`any(${buildTextArray(rows.map((row) => row.customerNo))})`,
+    )
     .execute();
   return Map.groupBy(contracts, (contract) => contract.customerNo);
 }
@@ -29,7 +33,7 @@ async function loadBillsById(db: Database, rows: ImportRow<'bills'>[]) {
     .innerJoin('contracts', 'contracts.id', 'bills.contractId')
     .selectAll('bills')
     .select(['customerNo', 'startsOn'])
-    .where('bills.id', '=', sql<string>`any(${rows.map((row) => row.id)})`)
+    .where('bills.id', '=', sql<string>`any(${buildTextArray(rows.map((row) => row.id))})`)
     .execute();
   return new Map(bills.map((bill) => [bill.id, bill]));
 }
@@ -41,8 +45,10 @@ export const billImporter: Importer<'bills'> = {
   getAmountKrw: (row) => row.amountKrw,
 
   async createPlanner({ db, now, today }, rows) {
-    const contractsByNo = await loadContractsByNo(db, rows);
-    const billsById = await loadBillsById(db, rows);
+    const [contractsByNo, billsById] = await Promise.all([
+      loadContractsByNo(db, rows),
+      loadBillsById(db, rows),
+    ]);
     const earliestDebitDate = getEarliestSchedulableDueDate(today);
     const issuedAt = now.toISOString();
 

@@ -6,6 +6,7 @@ import { MAX_LISTED_ERROR_COUNT } from '@city-gas/rules/imports';
 import { type Selectable, sql } from 'kysely';
 import type { Contracts } from '../../../db/schema.ts';
 import {
+  buildTextArray,
   hasChanges,
   type ImportContext,
   type Importer,
@@ -76,7 +77,11 @@ export const contractImporter: Importer<'contracts'> = {
     const contracts = await db
       .selectFrom('contracts')
       .selectAll()
-      .where('customerNo', '=', sql<string>`any(${rows.map((row) => row.customerNo)})`)
+      .where(
+        'customerNo',
+        '=',
+        sql<string>`any(${buildTextArray(rows.map((row) => row.customerNo))})`,
+      )
       .execute();
     const contractsByNo = Map.groupBy(contracts, (contract) => contract.customerNo);
     return (row) => {

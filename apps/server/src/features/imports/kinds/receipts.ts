@@ -2,13 +2,13 @@ import { getSeoulInstant } from '@city-gas/rules/calendar';
 import type { ImportRow } from '@city-gas/rules/import-columns';
 import type { ImportError } from '@city-gas/rules/import-errors';
 import { MAX_LISTED_ERROR_COUNT } from '@city-gas/rules/imports';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../../db/connection.ts';
 import { fetchInBatches } from '../../../db/cursor.ts';
 import { recordDebitResults } from '../../auto-debit/record-results.ts';
 import { lockBills } from '../../ledger/lock-bills.ts';
 import { postLedgerEntries } from '../../ledger/post-entries.ts';
-import { type ImportContext, type Importer, refuseRow } from './importer.ts';
+import { buildTextArray, type ImportContext, type Importer, refuseRow } from './importer.ts';
 
 type ReceiptRow = ImportRow<'receipts'>;
 type Receipt = Pick<ReceiptRow, 'billId' | 'kind' | 'amountKrw'> & { reference: string };
@@ -23,7 +23,7 @@ function isAmountConsistent({ kind, result, amountKrw }: ReceiptRow): boolean {
   return kind === 'reversal' || (amountKrw > 0 && result !== 'bounced');
 }
 
-async function loadReceiptsByBillId(db: Database, billIds: string[]) {
+async function loadReceiptsByBillId(db: Database, billIds: RawBuilder<string[]>) {
   const { rows } = await sql<Receipt>`
     select bill_id, kind, reference, amount_krw from ledger_entries where bill_id = any(${billIds})
     union all
@@ -86,7 +86,7 @@ export const receiptImporter: Importer<'receipts'> = {
   getAmountKrw: getSignedAmountKrw,
 
   async createPlanner({ db }, rows) {
-    const billIds = rows.map((row) => row.billId);
+    const billIds = buildTextArray(rows.map((row) => row.billId));
     const bills = await db
       .selectFrom('bills')
       .innerJoin('contracts', 'contracts.id', 'bills.contractId')
