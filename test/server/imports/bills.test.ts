@@ -14,6 +14,7 @@ import {
   listStoredBills,
   previewErrors,
 } from '../../support/imports.ts';
+import { createBilledHousehold, decideAtGateway, startPayment } from '../../support/payments.ts';
 import { test } from '../../support/server-test.ts';
 import type { TestServer } from '../../support/test-server.ts';
 
@@ -107,6 +108,14 @@ test('a correction records the previous values once', async ({ server }) => {
   expect(await server.db.selectFrom('billRevisions').selectAll().execute()).toMatchObject([
     { billId: 'b-1', amountKrw: 50_000 },
   ]);
+});
+
+test('quotes, commas and backslashes in a value are stored as written', async ({ server }) => {
+  await createContract(server, { customerNo });
+
+  await importFile(server, 'bills', [BILL_HEADER, ROW.replace('b-1', '"b,""1""\\N"')]);
+
+  expect(await listStoredBills(server)).toMatchObject([{ id: 'b,"1"\\N' }]);
 });
 
 test('a bill ID cannot move to another contract', async ({ server }) => {
@@ -203,4 +212,29 @@ test('a JSON row keeps what it omits, and clears what is null', async ({ server 
     { amountKrw: 1100, vatKrw: 100 },
     { amountKrw: 1100, vatKrw: null },
   ]);
+});
+
+test('a household can pay while an import of its next bill is uncommitted', async ({ server }) => {
+  const household = await createBilledHousehold(server);
+  await createBill(server, await createContract(server, { customerNo }), {
+    id: 'b-1',
+    amountKrw: 1,
+  });
+  const lines = [...generateBillLines(household.contract.customerNo, 1), ROW];
+  // The import writes the new bill, and then waits for this lock to correct the stored one.
+  const blocker = await server.db.startTransaction().execute();
+  await blocker.selectFrom('bills').select('id').where('id', '=', 'b-1').forUpdate().execute();
+  const runningImport = importFile(server, 'bills', lines);
+  await expect
+    .poll(() => server.db.selectFrom('imports').select('progressPercent').execute(), {
+      timeout: 45_000,
+    })
+    .toEqual([{ progressPercent: 100 }]);
+
+  await decideAtGateway(server, await startPayment(household.api, [household.bill]), 'approve');
+  const billDuringImport = await household.fetchBill();
+
+  await blocker.rollback().execute();
+  await runningImport;
+  expect(billDuringImport.status).toBe('paid');
 });

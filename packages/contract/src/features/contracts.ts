@@ -39,6 +39,7 @@ export const errors = {
     title: 'Another contract of this customer number covers that date.',
   },
   contractEndsBeforeStart: { status: 422, title: 'A contract cannot end before it starts.' },
+  scheduleChangeEmpty: { status: 422, title: 'Give a reading window or an inspection date.' },
   readingScheduleInvalid: {
     status: 422,
     title: 'A reading window that runs into the next month must close by the 27th.',

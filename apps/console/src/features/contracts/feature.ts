@@ -21,6 +21,10 @@ export const contractsFeature: ConsoleFeature = {
       ko: '계약 시작일보다 먼저 종료할 수 없습니다.',
       en: 'A contract cannot end before it starts.',
     },
+    scheduleChangeEmpty: {
+      ko: '검침 기간이나 안전점검일을 입력해 주세요.',
+      en: 'Enter a reading window or an inspection date.',
+    },
     readingScheduleInvalid: {
       ko: '다음 달로 넘어가는 검침 기간은 27일까지 끝나야 합니다.',
       en: 'A reading window that runs into the next month must close by the 27th.',

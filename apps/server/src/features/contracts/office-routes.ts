@@ -21,7 +21,7 @@ const contractColumns = [
 
 function buildScheduleUpdate(db: Database, { readingSchedule, inspectionDueOn }: ScheduleChange) {
   if (readingSchedule === undefined && inspectionDueOn === undefined) {
-    throw new RequestError('required', { field: 'readingSchedule' });
+    throw new RequestError('scheduleChangeEmpty');
   }
   // Kysely omits a column whose value is `undefined`, and `&&` keeps `undefined` apart from `null`.
   return db.updateTable('contracts').set({

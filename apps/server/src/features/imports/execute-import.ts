@@ -8,6 +8,7 @@ import { fetchInBatches } from '../../db/cursor.ts';
 import { appendAuditEntry } from '../../http/audit.ts';
 import { copyIntoTable, type CopyTransaction } from './copy-records.ts';
 import { acquireWriteLock, recordImportEnd, recordImportStart } from './history.ts';
+import { listColumnNames } from './input/header.ts';
 import { parseSource } from './input/parse-rows.ts';
 import { UnreadableInputError } from './input/table.ts';
 import { billImporter } from './kinds/bills.ts';
@@ -83,7 +84,7 @@ export async function executeImport<Kind extends ImportKind>(
     );
     const plannedBatches = planBatches(importer, prefetchItems(plannableBatches));
     for await (const batch of prefetchItems(plannedBatches)) {
-      columnNames = batch.header.columns.map((column) => column.name);
+      columnNames = listColumnNames(batch.header);
       addBatch(summary, batch);
       if (summary.errorCount === 0 && !(isPreview && importer.directTable)) {
         await copyIntoTable(writer, importer.directTable ?? 'stagedRows', batch.created);

@@ -11,7 +11,7 @@ function sendMessage(message: ThreadMessage): void {
   parentPort?.postMessage(message);
 }
 
-// Any error ends this thread. That closes both connections, and PostgreSQL rolls the import back.
+// Any error ends this thread. That closes its connections, and PostgreSQL rolls the import back.
 const { db, pool } = connectDatabase({
   databaseUrl: job.databaseUrl,
   poolSize: 4,

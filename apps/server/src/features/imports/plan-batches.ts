@@ -4,7 +4,7 @@ import type { ImportKind } from '@city-gas/rules/imports';
 import { sql } from 'kysely';
 import type { Database } from '../../db/connection.ts';
 import { type CopyData, serializeRecords } from './copy-records.ts';
-import type { Header } from './input/header.ts';
+import { type Header, listColumnNames } from './input/header.ts';
 import type { ParsedBatch } from './input/parse-rows.ts';
 import {
   buildTextArray,
@@ -72,7 +72,7 @@ export async function* lookUpBatches<Kind extends ImportKind>(
   for await (const batch of batches) {
     const [repeatedRows, planRow] = await Promise.all([
       findRepeatedRows(session, importer, batch.rows),
-      importer.createPlanner(context, batch.rows),
+      importer.createPlanner(context, batch.rows, listColumnNames(batch.header)),
     ]);
     yield { ...batch, planRow: (row) => repeatedRows.get(row.rowNo) ?? planRow(row) };
   }

@@ -4,9 +4,11 @@ import type { ImportRun, ImportSummary } from '@city-gas/contract/features/impor
 import type { ImportKind } from '@city-gas/rules/imports';
 import type { Database } from '../../db/connection.ts';
 import type { AuditEvent } from '../../http/audit.ts';
+import { RequestError } from '../../http/request-error.ts';
 import { formatImport, recordProgress, selectImport } from './history.ts';
 import type { ImportSource } from './input/source.ts';
 
+/** Also stops a small workbook whose one distant cell expands to billions of empty cells. */
 const resourceLimits = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 48 };
 
 export interface ImportJob {
@@ -52,6 +54,11 @@ export async function runImport(
       await recordProgress(db, message.progress);
     }
     throw new Error('The import thread exited without a result.');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+    throw new RequestError('bodyTooLarge', {
+      detail: 'The file needs too much memory to read. Save it as CSV.',
+    });
   } finally {
     await thread.terminate();
   }

@@ -57,6 +57,10 @@ export function requireHeader(kind: ImportKind, rows: TableRow[]): Header {
   return header;
 }
 
+export function listColumnNames(header: Header): string[] {
+  return header.columns.map((column) => column.name);
+}
+
 export function listIgnoredHeaders({ cells, columns }: Header): string[] {
   const usedIndexes = new Set(columns.map((column) => column.cellIndex));
   return cells.flatMap((cell, index) => (cell?.trim() && !usedIndexes.has(index) ? [cell] : []));

@@ -5,8 +5,10 @@ import { sql } from 'kysely';
 import type { Database } from '../../../db/connection.ts';
 import { buildTextArray, hasChanges, type Importer, refuseRow } from './importer.ts';
 
-/** The columns of the input that identify the bill or its contract, and so are never updated. */
-const identifyingColumns = ['id', 'customerNo', 'contractStartsOn'];
+/** Omits the columns that identify the bill or its contract. */
+function listCorrectableColumns(columnNames: string[]): string[] {
+  return columnNames.filter((name) => !['id', 'customerNo', 'contractStartsOn'].includes(name));
+}
 
 async function loadContractsByNo(db: Database, rows: ImportRow<'bills'>[]) {
   const contracts = await db
@@ -27,12 +29,12 @@ async function loadContractsByNo(db: Database, rows: ImportRow<'bills'>[]) {
   return Map.groupBy(contracts, (contract) => contract.customerNo);
 }
 
-async function loadBillsById(db: Database, rows: ImportRow<'bills'>[]) {
+async function loadBillsById(db: Database, rows: ImportRow<'bills'>[], columnNames: string[]) {
   const bills = await db
     .selectFrom('bills')
     .innerJoin('contracts', 'contracts.id', 'bills.contractId')
-    .selectAll('bills')
-    .select(['customerNo', 'startsOn'])
+    .select(['bills.id', 'contractId', 'customerNo', 'startsOn'])
+    .select(listCorrectableColumns(columnNames).map((name) => db.dynamic.ref(`bills.${name}`)))
     .where('bills.id', '=', sql<string>`any(${buildTextArray(rows.map((row) => row.id))})`)
     .execute();
   return new Map(bills.map((bill) => [bill.id, bill]));
@@ -44,10 +46,10 @@ export const billImporter: Importer<'bills'> = {
   directTable: 'bills',
   getAmountKrw: (row) => row.amountKrw,
 
-  async createPlanner({ db, now, today }, rows) {
+  async createPlanner({ db, now, today }, rows, columnNames) {
     const [contractsByNo, billsById] = await Promise.all([
       loadContractsByNo(db, rows),
-      loadBillsById(db, rows),
+      loadBillsById(db, rows, columnNames),
     ]);
     const earliestDebitDate = getEarliestSchedulableDueDate(today);
     const issuedAt = now.toISOString();
@@ -90,9 +92,9 @@ export const billImporter: Importer<'bills'> = {
   },
 
   async applyStagedRows({ db, now }, columnNames) {
-    const assignments = columnNames
-      .filter((name) => !identifyingColumns.includes(name))
-      .map((name) => sql`${sql.ref(name)} = staged_rows.${sql.ref(name)}`);
+    const assignments = listCorrectableColumns(columnNames).map(
+      (name) => sql`${sql.ref(name)} = staged_rows.${sql.ref(name)}`,
+    );
     // Locks in ID order, as payments do, so that the two cannot deadlock.
     await sql`
       insert into bill_revisions (bill_id, period, usage_m3, amount_krw, due_date, replaced_at)

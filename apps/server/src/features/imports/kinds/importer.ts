@@ -25,7 +25,8 @@ export type RowPlan =
 
 /**
  * What is particular to one kind of import. Changed rows collect in the temporary table
- * `staged_rows` and are applied last, so that stored rows are locked only briefly.
+ * `staged_rows` and are applied last, so that stored rows are locked only briefly. `columnNames` are
+ * the columns that the input has.
  */
 export interface Importer<Kind extends ImportKind> {
   /** The columns that identify a row. An input may not repeat their values. */
@@ -39,10 +40,10 @@ export interface Importer<Kind extends ImportKind> {
   createPlanner(
     context: ImportContext,
     rows: ImportRow<Kind>[],
+    columnNames: string[],
   ): Promise<(row: ImportRow<Kind>) => RowPlan>;
   /** Finds errors that depend on several rows of the input. */
   findConflicts?(context: ImportContext): Promise<ImportError[]>;
-  /** `columnNames` are the columns that the input has. */
   applyStagedRows(context: ImportContext, columnNames: string[]): Promise<void>;
 }
 
