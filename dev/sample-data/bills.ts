@@ -1,4 +1,4 @@
-import { calculateBill } from '@city-gas/rules/bill-arithmetic';
+import { calculateBill, calculateEnergyMj } from '@city-gas/rules/bill-arithmetic';
 import {
   addDays,
   addMonths,
@@ -7,8 +7,8 @@ import {
   getSeoulInstant,
 } from '@city-gas/rules/calendar';
 import { getWindowOfPeriod } from '@city-gas/rules/reading-window';
+import type { Tariff } from '@city-gas/rules/tariffs';
 import type { SampleHousehold } from './households.ts';
-import { sampleTariff } from './tariffs.ts';
 
 const MONTH_COUNT = 24;
 const PAYMENT_TERM_DAYS = 22;
@@ -16,7 +16,11 @@ const PAYMENT_TERM_DAYS = 22;
 const seasonalUsage = [148, 139, 104, 66, 39, 21, 14, 11, 13, 27, 63, 118];
 
 /** Two years of bills that follow from consecutive meter readings, oldest first. */
-export function buildSampleBills(household: SampleHousehold, lastReadOn: CalendarDate) {
+export function buildSampleBills(
+  household: SampleHousehold,
+  lastReadOn: CalendarDate,
+  tariffs: Tariff[],
+) {
   const seed = Number(household.customerNo.slice(-2));
   const readDay = Number(lastReadOn.slice(-2));
   const getReadDate = (period: string) =>
@@ -34,7 +38,10 @@ export function buildSampleBills(household: SampleHousehold, lastReadOn: Calenda
       correctionFactor: 0.9846,
       heatValue: (42_400 + ((index * 37) % 200)) / 1000,
     };
-    const calculation = calculateBill([segment], sampleTariff);
+    const energyMj = calculateEnergyMj([segment]);
+    const usagePeriod = { startsOn: usageStartsOn, endsOn: usageEndsOn };
+    const calculation = calculateBill({ energyMj, usagePeriod }, tariffs);
+    if (!calculation) throw new Error(`tariffs do not cover usageStartsOn ${usageStartsOn}`);
     meterValue += usageM3;
     return {
       id: `${household.customerNo}-${period}`,
@@ -50,8 +57,8 @@ export function buildSampleBills(household: SampleHousehold, lastReadOn: Calenda
       readingMethod: index === MONTH_COUNT - 4 ? ('estimated' as const) : ('staff' as const),
       correctionFactor: segment.correctionFactor,
       heatValue: segment.heatValue,
-      energyMj: calculation.energyMj,
-      baseFeeKrw: sampleTariff.baseFeeKrw,
+      energyMj,
+      baseFeeKrw: calculation.baseFeeKrw,
       usageChargeKrw: calculation.cookingChargeKrw + calculation.heatingChargeKrw,
       vatKrw: calculation.vatKrw,
       roundingKrw: calculation.roundingKrw,

@@ -10,6 +10,7 @@ import {
   type SampleHousehold,
   sampleHouseholds,
 } from './households.ts';
+import { buildSampleTariffs } from './tariffs.ts';
 
 const OVERPAYMENT_KRW = 20_000;
 
@@ -33,7 +34,7 @@ async function loadHousehold({ db, today }: OperationContext, household: SampleH
     .returning('id')
     .executeTakeFirstOrThrow();
 
-  const bills = buildSampleBills(household, lastReadOn);
+  const bills = buildSampleBills(household, lastReadOn, buildSampleTariffs(today));
   await db
     .insertInto('bills')
     .values(bills.map((bill) => ({ ...bill, contractId, meterNo })))

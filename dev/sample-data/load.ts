@@ -8,6 +8,7 @@ import { loadSampleNotices, loadSampleTerms } from './notices.ts';
 import { loadSampleOnCallList } from './reports.ts';
 import { loadSampleRequest } from './requests.ts';
 import { loadSampleStaff } from './staff.ts';
+import { loadSampleTariffs } from './tariffs.ts';
 import { loadSampleVisits } from './visits.ts';
 
 /** Loads the sample data if the database has no accounts yet. The server must be listening. */
@@ -36,6 +37,7 @@ export async function loadSampleData({ services, standIns }: DevContext): Promis
       loadSampleTerms,
       loadSampleNotices,
       loadSampleOnCallList,
+      loadSampleTariffs,
       loadSampleCustomers,
       loadSampleVisits,
       loadSampleRequest,

@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature.ts';
+import { addInsightRoutes } from './routes.ts';
 
-export const insightsFeature: Feature = {};
+export const insightsFeature: Feature = { routes: [addInsightRoutes] };

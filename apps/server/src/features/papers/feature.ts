@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature.ts';
+import { addPaperRoutes } from './routes.ts';
 
-export const papersFeature: Feature = {};
+export const papersFeature: Feature = { routes: [addPaperRoutes] };

@@ -14,7 +14,7 @@ interface MeterFacts extends Omit<MeterStatus, 'refusal'> {
   submissionWindow: ReturnType<typeof checkSubmissionWindow>;
 }
 
-async function findUsualUsageM3(db: Database, contractId: number, period: Period) {
+export async function findUsualUsageM3(db: Database, contractId: number, period: Period) {
   const bills = await db
     .selectFrom('bills')
     .select((eb) => ['period', eb.cast<number>('usageM3', 'float8').as('usageM3')])

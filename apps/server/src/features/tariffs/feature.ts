@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature.ts';
+import { addTariffRoutes } from './routes.ts';
 
-export const tariffsFeature: Feature = {};
+export const tariffsFeature: Feature = { routes: [addTariffRoutes] };
