@@ -59,7 +59,7 @@ export function buildSampleBills(
       heatValue: segment.heatValue,
       energyMj,
       baseFeeKrw: calculation.baseFeeKrw,
-      usageChargeKrw: calculation.cookingChargeKrw + calculation.heatingChargeKrw,
+      usageChargeKrw: calculation.usageChargeKrw,
       vatKrw: calculation.vatKrw,
       roundingKrw: calculation.roundingKrw,
     };

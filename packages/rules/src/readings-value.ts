@@ -79,3 +79,9 @@ export function checkReadingValue(
   }
   return bounds.ok ? refuseWith('readingUnusual', { usageM3 }) : bounds;
 }
+
+/** Parses `input`, and applies only the checks that a confirmation cannot waive. */
+export function checkReadingInput(input: string, baseline: ReadingBaseline) {
+  const parsed = parseReading(input);
+  return parsed.ok ? checkReadingValue(parsed.value, baseline, true) : parsed;
+}

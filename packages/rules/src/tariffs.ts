@@ -14,7 +14,15 @@ export interface Tariff {
   defaultHeatValue: number;
 }
 
-export type TariffField = Exclude<keyof Tariff, 'effectiveOn'>;
+export const tariffFields = [
+  'cookingRateKrwPerMj',
+  'heatingRateKrwPerMj',
+  'cookingBandMj',
+  'baseFeeKrw',
+  'defaultCorrectionFactor',
+  'defaultHeatValue',
+] as const;
+export type TariffField = (typeof tariffFields)[number];
 
 /** Wide enough for any real tariff, and narrow enough to catch a missing decimal point. */
 const fieldLimits: Record<TariffField, { minimum: number; maximum: number; decimals: number }> = {

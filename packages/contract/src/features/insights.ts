@@ -57,6 +57,7 @@ const comparison = z.object({
     .array(z.object({ cause, amountKrw: z.int() }))
     .describe('They add up to differenceKrw. Empty if the bills lack the detail.'),
   mainCause: cause.nullable(),
+  hasEstimatedReading: z.boolean().describe('A compared bill is based on an estimated reading'),
 });
 export type Comparison = z.infer<typeof comparison>;
 
@@ -66,7 +67,6 @@ const estimateFacts = z.object({
     tariffs: z.array(tariff).describe('Oldest first'),
     conversion: conversion.nullable().describe('From the latest bill that states one'),
   }),
-  hasEnded: z.boolean(),
   meter: z
     .object({
       previous: z.object({

@@ -12,6 +12,8 @@ import { QueryView } from '../../ui/query-view';
 import { DetailRow, List, ListRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { BillInsights } from '../insights/bill-insights';
+import { BillPdfButton } from '../papers/pdf-buttons';
 import { BillStatusBadge } from './bill-list';
 import { useBill } from './queries';
 
@@ -80,6 +82,7 @@ export function BillScreen() {
         {(bill) => (
           <>
             <BillSummary bill={bill} />
+            <BillInsights billId={bill.id} />
             {bill.entries.length > 0 && (
               <Section title={t('bill.entries')}>
                 <List>
@@ -89,6 +92,7 @@ export function BillScreen() {
                 </List>
               </Section>
             )}
+            <BillPdfButton bill={bill} />
           </>
         )}
       </QueryView>

@@ -11,6 +11,7 @@ import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { StatusMessage } from '../../ui/status-message';
 import { Tabs } from '../../ui/tabs';
+import { ForecastLink } from '../insights/forecast-link';
 import { getLinkLabel } from '../links/link-label';
 import { RequireLink } from '../links/require-link';
 import { CreditBanner, UnpaidSection } from './balance-summary';
@@ -72,6 +73,7 @@ function LinkedBillsScreen({ link }: { link: Link }) {
               />
               {view === 'month' && <CreditBanner creditKrw={creditKrw} />}
               {view === 'month' && <UnpaidSection bills={payableBills} />}
+              {view === 'month' && !link.hasEnded && <ForecastLink />}
               {view === 'year' && (
                 <YearStepper year={year} years={years} onChange={setChosenYear} />
               )}

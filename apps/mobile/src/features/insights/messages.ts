@@ -1,5 +1,231 @@
-const ko = { errors: {} };
+const ko = {
+  dayCount_one: '{{count}}일',
+  dayCount_other: '{{count}}일',
+  estimated: {
+    badge: '추정',
+    title: '사용량을 추정한 요금이에요 (인정고지)',
+    message: '계량기를 확인하지 못했어요. 실제 사용량과의 차이는 다음에 검침할 때 반영돼요.',
+  },
+  explanation: {
+    title: '이렇게 계산했어요',
+    step: '{{position}}단계',
+    noLines: '이 청구서에는 항목별 내역이 없어요. 궁금한 점은 콜센터로 문의해 주세요.',
+  },
+  meter: {
+    title: '가스를 {{usage}} 쓰셨어요',
+    period: '{{start}}부터 {{end}}까지 {{days}} 동안이에요.',
+    previous: '지난번 숫자',
+    current: '이번 숫자',
+    mismatch: '청구된 사용량이 두 숫자의 차이와 달라요. 계량기를 교체한 달에는 이럴 수 있어요.',
+    methods: {
+      staff: '검침원이 계량기를 확인했어요.',
+      customer: '자가검침으로 보내 주신 숫자예요.',
+      estimated: '계량기를 보지 않고 추정했어요.',
+    },
+  },
+  energy: {
+    title: '열량으로 바꿔요',
+    reason: '가스 요금은 부피가 아니라 열량(MJ, 메가줄)으로 매겨요.',
+    formula: '사용량 × 보정계수 × 평균열량',
+    terms:
+      '보정계수는 온도와 압력에 따라 달라지는 부피를 바로잡는 값이고, 평균열량은 가스 1㎥가 내는 열이에요.',
+    correctionFactor: '보정계수',
+    heatValue: '평균열량',
+ total: '사용열량',
+  },
+  charges: {
+    title: '요금은 {{amount}}이에요',
+    total: '합계',
+    tariffChange: '사용 기간 중에 단가가 바뀌어서 날짜 수대로 나눠 계산했어요.',
+    band: '일정량까지는 취사용 단가로, 나머지는 난방용 단가로 계산해요.',
+    mismatch:
+      '위 항목을 더한 값이 청구 금액과 달라요. 청구 금액이 기준이고, 자세한 내역은 콜센터에서 알려 드려요.',
+    hints: {
+      usageCharge: '쓰신 가스의 값',
+      baseFee: '사용량과 상관없이 매달 내는 금액',
+      discount: '깎아 드린 금액',
+      vat: '요금의 10%',
+      lateFee: '늦게 내신 요금에 붙은 금액',
+      rounding: '10원 미만은 받지 않아요',
+    },
+  },
+  comparison: {
+    titles: { higher: '왜 더 나왔나요?', lower: '왜 덜 나왔나요?', same: '얼마나 달라졌나요?' },
+    basisLabel: '비교할 달',
+    tabs: { lastMonth: '전달', lastYear: '1년 전' },
+    difference: {
+      higher: '{{period}}보다 {{amount}} 더 나왔어요.',
+      lower: '{{period}}보다 {{amount}} 덜 나왔어요.',
+      same: '{{period}}과 요금이 같아요.',
+    },
+    reasons: {
+      higher: {
+        days: '사용 기간이 더 길었던 것이 가장 큰 이유예요.',
+        dailyUse: '하루에 쓴 가스가 늘어난 것이 가장 큰 이유예요.',
+        usage: '가스를 더 쓰신 것이 가장 큰 이유예요.',
+        price: '가스 단가가 오른 것이 가장 큰 이유예요.',
+        other: '기본요금, 경감, 연체료 같은 항목이 달라진 것이 가장 큰 이유예요.',
+      },
+      lower: {
+        days: '사용 기간이 더 짧았던 것이 가장 큰 이유예요.',
+        dailyUse: '하루에 쓴 가스가 줄어든 것이 가장 큰 이유예요.',
+        usage: '가스를 덜 쓰신 것이 가장 큰 이유예요.',
+        price: '가스 단가가 내린 것이 가장 큰 이유예요.',
+        other: '기본요금, 경감, 연체료 같은 항목이 달라진 것이 가장 큰 이유예요.',
+      },
+    },
+    causes: {
+      days: '사용 일수',
+      dailyUse: '하루 사용량',
+      usage: '사용량',
+      price: '단가',
+      other: '그 밖의 항목',
+    },
+    change: '{{earlier}} → {{current}}',
+    unchanged: '똑같이 {{current}}',
+    pricePerM3: '1㎥당 {{change}}',
+    otherItems: '기본요금, 경감, 연체료, 절사',
+    total: '차이',
+    estimated: '사용량을 추정한 달이 있어서 실제로 쓰신 양과 다를 수 있어요.',
+    noParts: '청구서에 자세한 내역이 없어서 이유까지는 알 수 없어요.',
+  },
+  estimate: {
+    amount: '예상 요금',
+ sinceMeterStart: '{{date}} 전에 쓰신 가스는 들어 있지 않아요.',
+    note: '경감(할인) 전의 예상 금액이에요. 실제 청구 금액과 다를 수 있어요.',
+  },
+  forecast: {
+    title: '요금 미리보기',
+    open: '이번 달 요금 미리보기',
+    value: '오늘 계량기 숫자',
+    hint: '검은 칸의 숫자만 입력해 주세요. 검침으로 제출되지 않아요.',
+    soFar: '오늘까지 예상 요금',
+    soFarDetail: '{{days}} 동안 {{usage}}',
+    month: '이대로 쓰면 이번 달은',
+    about: '약 {{amount}}',
+    monthDetail: '{{date}}까지 {{usage}} 예상',
+    unreliable: '아직 며칠 되지 않아 많이 달라질 수 있어요.',
+    unavailable: '예상 요금을 계산할 수 없어요',
+    noReading: '비교할 지난 검침 기록이 없어요. 검침이 한 번 끝나면 볼 수 있어요.',
+    noTariff: '요금 단가 정보가 없어서 사용량만 보여 드려요.',
+  },
+  errors: {},
+};
 
-const en: typeof ko = { errors: {} };
+const en: typeof ko = {
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  estimated: {
+    badge: 'Estimated',
+    title: 'This bill uses an estimated reading',
+    message: 'We could not read your meter. The next real reading makes up any difference.',
+  },
+  explanation: {
+    title: 'How it was worked out',
+    step: 'Step {{position}}',
+    noLines: 'This bill came without a breakdown. The call centre can tell you more.',
+  },
+  meter: {
+    title: 'You used {{usage}} of gas',
+    period: 'That is over {{days}}, from {{start}} to {{end}}.',
+    previous: 'Last reading',
+    current: 'This reading',
+    mismatch:
+      'The usage billed is not the gap between the two readings. That can happen when a meter is replaced.',
+    methods: {
+      staff: 'Our staff read the meter.',
+      customer: 'Your household sent this reading.',
+      estimated: 'It was estimated without seeing the meter.',
+    },
+  },
+  energy: {
+    title: 'We work out its heat',
+    reason: 'Gas is priced by the heat it gives, in megajoules (MJ).',
+    formula: 'Usage × correction factor × heat value',
+    terms:
+      'The correction factor allows for temperature and pressure. The heat value is the heat in 1㎥ of gas.',
+    correctionFactor: 'Correction factor',
+    heatValue: 'Heat value',
+ total: 'Heat used',
+  },
+  charges: {
+    title: 'The bill comes to {{amount}}',
+    total: 'Total',
+    tariffChange: 'The price changed during this period, so the gas is shared out by days.',
+    band: 'Gas up to a set amount is at the cooking rate, and the rest at the heating rate.',
+    mismatch:
+      'These items do not add up to the amount billed. The amount billed is what counts, and the call centre has the details.',
+    hints: {
+      usageCharge: 'The price of the gas itself',
+      baseFee: 'Charged monthly, whatever you use',
+      discount: 'Taken off your bill',
+      vat: '10% tax',
+      lateFee: 'For an earlier bill paid late',
+      rounding: 'We round down to ₩10',
+    },
+  },
+  comparison: {
+    titles: { higher: 'Why is it higher?', lower: 'Why is it lower?', same: 'What changed?' },
+    basisLabel: 'Compare with',
+    tabs: { lastMonth: 'Last month', lastYear: 'Last year' },
+    difference: {
+      higher: '{{amount}} more than {{period}}.',
+      lower: '{{amount}} less than {{period}}.',
+      same: 'The same as {{period}}.',
+    },
+    reasons: {
+      higher: {
+        days: 'The main reason is that this bill covers more days.',
+        dailyUse: 'The main reason is that you used more gas each day.',
+        usage: 'The main reason is that you used more gas.',
+        price: 'The main reason is that the price of gas was higher.',
+        other: 'The main reason is a change in fees or discounts.',
+      },
+      lower: {
+        days: 'The main reason is that this bill covers fewer days.',
+        dailyUse: 'The main reason is that you used less gas each day.',
+        usage: 'The main reason is that you used less gas.',
+        price: 'The main reason is that the price of gas was lower.',
+        other: 'The main reason is a change in fees or discounts.',
+      },
+    },
+    causes: {
+      days: 'Days',
+      dailyUse: 'Daily use',
+      usage: 'Gas used',
+      price: 'Price',
+      other: 'Other items',
+    },
+    change: '{{earlier}} → {{current}}',
+    unchanged: '{{current}} both times',
+    pricePerM3: 'Per ㎥: {{change}}',
+    otherItems: 'Fees, discounts and rounding',
+    total: 'Difference',
+    estimated: 'One of these readings was estimated, so your real use may differ.',
+    noParts: 'The bills do not have enough detail to say why.',
+  },
+  estimate: {
+    amount: 'Estimated amount',
+ sinceMeterStart: 'Gas used before {{date}} is not included.',
+    note: 'An estimate, before any discount. Your bill may differ.',
+  },
+  forecast: {
+    title: 'Bill forecast',
+    open: 'Forecast this month’s bill',
+    value: 'Your meter today',
+    hint: 'Type only the black digits. This is just for you, and is not sent.',
+    soFar: 'Cost so far',
+    soFarDetail: '{{usage}} in {{days}}',
+    month: 'At this rate, this month will be',
+    about: 'About {{amount}}',
+    monthDetail: '{{usage}} expected by {{date}}',
+    unreliable: 'Only a few days have passed, so this may change a lot.',
+    unavailable: 'There is no forecast for this number',
+    noReading:
+      'There is no earlier reading to start from. Come back after the meter has been read.',
+    noTariff: 'We have no prices for this period, so only the usage is shown.',
+  },
+  errors: {},
+};
 
 export const insightsMessages = { ko, en };

@@ -12,6 +12,7 @@ import { Screen } from '../../ui/screen';
 import { StatusMessage } from '../../ui/status-message';
 import { getLinkLabel } from '../links/link-label';
 import { RequireLink } from '../links/require-link';
+import { CertificatesLink } from '../papers/certificates-link';
 import { PaymentStatusBadge, usePaymentLabels } from './payment-labels';
 
 function PaymentRow({ payment }: { payment: Payment }) {
@@ -41,6 +42,7 @@ function LinkedHistoryScreen({ link }: { link: Link }) {
   });
   return (
     <Screen title={t('history.title')} subtitle={getLinkLabel(link)}>
+      <CertificatesLink />
       <PagedList
         query={payments}
         renderItem={(payment) => <PaymentRow payment={payment} />}

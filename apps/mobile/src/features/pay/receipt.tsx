@@ -6,6 +6,7 @@ import { Panel } from '../../ui/layout';
 import { DetailRow, List, ListRow } from '../../ui/rows';
 import { StatusMessage } from '../../ui/status-message';
 import { openBill } from '../bills/bill-list';
+import { ReceiptPdfButton } from '../papers/pdf-buttons';
 import { PaymentStatusBadge, usePaymentLabels, usePaymentOutcome } from './payment-labels';
 
 export function Receipt({ payment }: { payment: Payment }) {
@@ -43,6 +44,7 @@ export function Receipt({ payment }: { payment: Payment }) {
           />
         ))}
       </List>
+      {payment.status === 'approved' && <ReceiptPdfButton payment={payment} />}
     </>
   );
 }

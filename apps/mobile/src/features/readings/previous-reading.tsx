@@ -6,7 +6,11 @@ import { DigitWheels } from '../../ui/digit-wheels';
 import { Column, layout } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
-export function PreviousReading({ meter: { previous, meterNo } }: { meter: MeterStatus }) {
+export function PreviousReading({
+  meter: { previous, meterNo },
+}: {
+  meter: Pick<MeterStatus, 'previous' | 'meterNo'>;
+}) {
   const { t } = useTranslation('readings');
   const format = useFormat();
   if (!previous) return null;

@@ -12,12 +12,16 @@ import { Screen } from '../../ui/screen';
 import { useTextProps } from '../../ui/typography';
 import { MeterPhotoField } from '../files/meter-photo-field';
 import { UploadSubmitButton } from '../files/upload-submit-button';
+import { useEstimateFacts } from '../insights/queries';
+import { EstimatedAmount } from '../insights/estimated-amount';
+import { ForecastLink } from '../insights/forecast-link';
 import { getLinkLabel } from '../links/link-label';
 import { HistoryLink } from './history-link';
 import { MeterPicture } from './meter-picture';
 import { PendingReviewBanner } from './pending-review-banner';
 import { PreviousReading } from './previous-reading';
 import { openMeterReview } from './review-draft';
+import { UsageLine } from './usage-line';
 import { useReadingForm } from './use-reading-form';
 import { ValueFeedback } from './value-feedback';
 
@@ -38,6 +42,7 @@ export function ReadingForm({ link, meter, onSent }: ReadingFormProps) {
     onSent,
   );
   const [value, photos] = useWatch({ control: form.control, name: ['value', 'photos'] });
+  const estimateFacts = useEstimateFacts(link.customerNo).data;
   const rejectionReason = meter.reading?.rejectionReason;
 
   function requestReview() {
@@ -84,6 +89,9 @@ export function ReadingForm({ link, meter, onSent }: ReadingFormProps) {
           hasFieldError={Boolean(form.formState.errors.value)}
           onCorrect={(corrected) => form.setValue('value', corrected, { shouldValidate: true })}
           onRequestReview={requestReview}
+          renderUsage={(usageM3) => (
+            <UsageLine usageM3={usageM3}>{estimateFacts && meter.previous && <EstimatedAmount usageM3={usageM3} previous={meter.previous} facts={estimateFacts} />}</UsageLine>
+          )}
         />
       </Column>
       <MeterPhotoField
@@ -91,6 +99,7 @@ export function ReadingForm({ link, meter, onSent }: ReadingFormProps) {
         name="photos"
         hint={needsPhoto ? undefined : t('form.keepPhotoHint')}
       />
+      <ForecastLink variant="link" />
       <HistoryLink />
     </Screen>
   );

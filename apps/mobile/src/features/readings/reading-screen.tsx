@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { QueryView } from '../../ui/query-view';
 import { goHome, Screen } from '../../ui/screen';
+import { ForecastLink } from '../insights/forecast-link';
 import { getLinkLabel } from '../links/link-label';
 import { RequireLink } from '../links/require-link';
 import { HistoryLink } from './history-link';
@@ -38,6 +39,7 @@ function LinkedReadingScreen({ link }: { link: Link }) {
                 onPress={() => setIsCorrecting(true)}
               />
             )}
+            {!link.hasEnded && <ForecastLink />}
             <HistoryLink />
           </>
         )}

@@ -1,7 +1,12 @@
 import type { MeterStatus } from '@city-gas/contract/features/readings';
 import { formatUsage } from '@city-gas/rules/format';
 import { isNewPhotoRequired } from '@city-gas/rules/readings';
-import { checkReadingValue, getUsageM3, parseReading } from '@city-gas/rules/readings-value';
+import {
+  checkReadingInput,
+  checkReadingValue,
+  getUsageM3,
+  parseReading,
+} from '@city-gas/rules/readings-value';
 import { useTranslation } from 'react-i18next';
 import { useSubmit } from '../../api/use-submit';
 import { createRuleSchema } from '../../forms/schemas';
@@ -28,16 +33,10 @@ export function useReadingForm(customerNo: string, meter: MeterStatus, onSent: (
   };
   const needsPhoto = isNewPhotoRequired(meter.reading?.state ?? null);
 
-  /** Applies only the checks that a confirmation cannot waive. */
-  function checkInput(input: string) {
-    const parsed = parseReading(input);
-    return parsed.ok ? checkReadingValue(parsed.value, baseline, true) : parsed;
-  }
-
   const form = useAppForm<ReadingValues>({
     defaultValues: { value: needsPhoto ? '' : String(meter.reading?.value), photos: [] },
     schemas: {
-      value: createRuleSchema(checkInput),
+      value: createRuleSchema((input: string) => checkReadingInput(input, baseline)),
       photos: needsPhoto ? requiredPhotoSchema : optionalUploadsSchema,
     },
   });

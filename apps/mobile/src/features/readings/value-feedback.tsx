@@ -5,11 +5,11 @@ import {
   type ReadingBaseline,
 } from '@city-gas/rules/readings-value';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeRefusal } from '../../api/errors';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { UsageLine } from './usage-line';
 
 interface ValueFeedbackProps {
   input: string;
@@ -17,7 +17,8 @@ interface ValueFeedbackProps {
   /** Whether the field already shows the refusal, which leaves only the remedy to show here. */
   hasFieldError: boolean;
   onCorrect: (value: string) => void;
-  onRequestReview: () => void;
+  onRequestReview?: () => void;
+  renderUsage: (usageM3: number) => ReactNode;
 }
 
 /** Shows, while a reading is typed, either its usage or what looks wrong with it and the remedy. */
@@ -27,6 +28,7 @@ export function ValueFeedback({
   hasFieldError,
   onCorrect,
   onRequestReview,
+  renderUsage,
 }: ValueFeedbackProps) {
   const { t } = useTranslation('readings');
   const parsed = parseReading(input);
@@ -35,7 +37,7 @@ export function ValueFeedback({
   const verdict = checkReadingValue(parsed.value, baseline, false);
   if (verdict.ok || verdict.reason === 'readingUnusual') {
     const usageM3 = getUsageM3(parsed.value, baseline.previousValue);
-    return usageM3 === null ? null : <UsageLine usageM3={usageM3} />;
+    return usageM3 === null ? null : renderUsage(usageM3);
   }
   // Every reading is below the previous one until its last digit has been typed.
   const isIncomplete = !hasFieldError && input.length < String(baseline.previousValue ?? 0).length;
@@ -49,7 +51,9 @@ export function ValueFeedback({
       onPress={() => onCorrect(String(suggested))}
     />
   ) : (
-    <Button variant="secondary" label={t('form.showsLess')} onPress={onRequestReview} />
+    onRequestReview && (
+      <Button variant="secondary" label={t('form.showsLess')} onPress={onRequestReview} />
+    )
   );
   if (hasFieldError) return remedy;
   return (

@@ -37,7 +37,9 @@ export async function getBillInsights({
     const rows = earlierRows.filter((row) => row.period === earlierPeriod);
     if (rows.length === 0) return [];
     const earlier = summarizeBills(rows.map((row) => explainBill(convertBillRow(row), tariffs)));
-    return [{ basis, earlierPeriod, earlier, current, ...compareBills(current, earlier) }];
+    const difference = compareBills(current, earlier);
+    const hasEstimatedReading = [bill, ...rows].some((row) => row.readingMethod === 'estimated');
+    return [{ basis, earlierPeriod, earlier, current, hasEstimatedReading, ...difference }];
   });
   return { explanation, comparisons };
 }

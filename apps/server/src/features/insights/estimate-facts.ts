@@ -1,7 +1,6 @@
 import type { EstimateFacts } from '@city-gas/contract/features/insights';
 import type { Conversion } from '@city-gas/rules/bill-arithmetic';
 import { addDays, getPeriod } from '@city-gas/rules/calendar';
-import { hasContractEnded } from '@city-gas/rules/contracts';
 import { getBillingPeriod } from '@city-gas/rules/insights-estimate';
 import { listSegments } from '@city-gas/rules/insights-explanation';
 import type { Selectable } from 'kysely';
@@ -63,7 +62,6 @@ export async function loadEstimateFacts(
       tariffs: await listTariffs(db),
       conversion: await findLastConversion(db, contractId),
     },
-    hasEnded: hasContractEnded(contract, today),
     meter: await findMeter(context, contract),
   };
 }
