@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { calculateBill, calculateEnergyMj } from './bill-arithmetic.ts';
 import { addDays } from './calendar.ts';

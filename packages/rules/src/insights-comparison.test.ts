@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sumAmounts } from './bill-arithmetic.ts';
 import { type BillFigures, compareBills } from './insights-comparison.ts';
