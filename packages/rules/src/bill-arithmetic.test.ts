@@ -52,7 +52,7 @@ test('across a tariff change, the energy and the cooking band are shared out by 
   ]);
 });
 
-test('the rate lines hold all of the energy, wherever the tariff changes', () => {
+test('the rate lines hold all of the energy, wherever the tariff changes', async () => {
   const energies = fc.nat(100_000_000).map((value) => value / 10_000);
   const changeOffsets = fc.uniqueArray(fc.integer({ min: -5, max: 35 }), { maxLength: 4 });
   const property = fc.property(energies, changeOffsets, (energyMj, dayOffsets) => {
@@ -65,7 +65,7 @@ test('the rate lines hold all of the energy, wherever the tariff changes', () =>
     const total = bill?.rateLines.reduce((sum, line) => sum.plus(line.energyMj), Big(0));
     expect(total?.toNumber()).toBe(energyMj);
   });
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });
 
 test("the base fee is that of the last day's tariff", () => {

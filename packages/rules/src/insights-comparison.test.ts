@@ -24,17 +24,17 @@ const consistentBills = fc
   .record({ usageM3: usages, dayCount: dayCounts, priceKrwPerM3: prices })
   .map(createFigures);
 
-test('the parts are whole won and add up exactly to the difference', () => {
+test('the parts are whole won and add up exactly to the difference', async () => {
   const property = fc.property(arbitraryBills, arbitraryBills, (current, earlier) => {
     const { parts } = compareBills(current, earlier);
 
     expect(parts.every((part) => Number.isInteger(part.amountKrw))).toBe(true);
     expect(sumAmounts(parts)).toBe(current.amountKrw - earlier.amountKrw);
   });
-  fc.assert(property, propertyOptions);
+  await fc.assert(property, propertyOptions);
 });
 
-test('with equal fixed charges, other items hold nothing but rounding', () => {
+test('with equal fixed charges, other items hold nothing but rounding', async () => {
   const property = fc.property(consistentBills, consistentBills, (current, earlier) => {
     const otherParts = compareBills(current, earlier).parts.filter(
       (part) => part.cause === 'other',
@@ -42,7 +42,7 @@ test('with equal fixed charges, other items hold nothing but rounding', () => {
 
     expect(Math.abs(sumAmounts(otherParts))).toBeLessThanOrEqual(2);
   });
-  fc.assert(property, propertyOptions);
+  await fc.assert(property, propertyOptions);
 });
 
 test.for([
