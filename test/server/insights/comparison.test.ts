@@ -41,7 +41,10 @@ test('a comparison with an estimated bill is marked', async ({ server }) => {
   await createBill(server, contract, { period: '2026-04', readingMethod: 'estimated' });
   await createBill(server, contract, { period: '2025-05', readingMethod: 'staff' });
 
-  expect(await fetchComparisons()).toMatchObject([{ hasEstimatedReading: true }, { hasEstimatedReading: false }]);
+  expect(await fetchComparisons()).toMatchObject([
+    { hasEstimatedReading: true },
+    { hasEstimatedReading: false },
+  ]);
 });
 
 test('an earlier month with two bills counts as their sum', async ({ server }) => {

@@ -117,7 +117,11 @@ export function ComparisonSection({ comparisons }: { comparisons: Comparison[] }
         )}
       </View>
       <DifferenceParts comparison={comparison} />
-{comparison.hasEstimatedReading && <Text variant="caption" color="textMuted">{t('comparison.estimated')}</Text>}
+      {comparison.hasEstimatedReading && (
+        <Text variant="caption" color="textMuted">
+          {t('comparison.estimated')}
+        </Text>
+      )}
     </Section>
   );
 }

@@ -13,7 +13,11 @@ export function EstimateNote({ previous }: { previous: PreviousReading }) {
   if (previous.source === 'meterStart') {
     sentences.push(t('estimate.sinceMeterStart', { date: format.date(previous.readOn) }));
   }
-  return <Text variant="caption" color="textMuted">{sentences.join(' ')}</Text>;
+  return (
+    <Text variant="caption" color="textMuted">
+      {sentences.join(' ')}
+    </Text>
+  );
 }
 
 interface EstimatedAmountProps {

@@ -69,7 +69,9 @@ export function MeterStep({ bill }: StepProps) {
   );
 }
 
-export function EnergyStep({ bill: { segments, correctionFactor, heatValue, energyMj } }: StepProps) {
+export function EnergyStep({
+  bill: { segments, correctionFactor, heatValue, energyMj },
+}: StepProps) {
   const { t } = useTranslation('insights');
   if (segments.length === 0) {
     return (
@@ -81,7 +83,9 @@ export function EnergyStep({ bill: { segments, correctionFactor, heatValue, ener
         {heatValue !== null && (
           <DetailRow label={t('energy.heatValue')} value={String(heatValue)} />
         )}
-{energyMj !== null && <DetailRow label={t('energy.total')} value={formatEnergy(energyMj)} />}
+        {energyMj !== null && (
+          <DetailRow label={t('energy.total')} value={formatEnergy(energyMj)} />
+        )}
       </>
     );
   }

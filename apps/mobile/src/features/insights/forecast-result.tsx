@@ -1,7 +1,10 @@
 import type { EstimateFacts } from '@city-gas/contract/features/insights';
-import { EstimateNote } from './estimated-amount';
 import { formatUsage } from '@city-gas/rules/format';
-import { estimateAmountKrw, forecastUsage, getPeriodSinceReading } from '@city-gas/rules/insights-estimate';
+import {
+  estimateAmountKrw,
+  forecastUsage,
+  getPeriodSinceReading,
+} from '@city-gas/rules/insights-estimate';
 import { countDays } from '@city-gas/rules/tariffs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,14 +12,19 @@ import { useFormat } from '../../i18n/use-format';
 import { Column, Panel } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { AmountRow } from './amount-rows';
+import { EstimateNote } from './estimated-amount';
 
 interface ForecastResultProps {
- usageM3: number;
- facts: EstimateFacts;
- meter: NonNullable<EstimateFacts['meter']>;
+  usageM3: number;
+  facts: EstimateFacts;
+  meter: NonNullable<EstimateFacts['meter']>;
 }
 
-export function ForecastResult({ usageM3, facts: { today, pricing }, meter: { previous, billingPeriod } }: ForecastResultProps) {
+export function ForecastResult({
+  usageM3,
+  facts: { today, pricing },
+  meter: { previous, billingPeriod },
+}: ForecastResultProps) {
   const { t } = useTranslation('insights');
   const format = useFormat();
   const measuredPeriod = getPeriodSinceReading(previous.readOn, today);

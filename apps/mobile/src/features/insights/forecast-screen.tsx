@@ -54,9 +54,7 @@ function ForecastForm({ facts, meter }: ForecastFormProps) {
         baseline={baseline}
         hasFieldError={false}
         onCorrect={(corrected) => form.setValue('value', corrected)}
-        renderUsage={(usageM3) => (
-          <ForecastResult usageM3={usageM3} facts={facts} meter={meter} />
-        )}
+        renderUsage={(usageM3) => <ForecastResult usageM3={usageM3} facts={facts} meter={meter} />}
       />
     </>
   );

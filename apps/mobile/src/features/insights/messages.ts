@@ -31,7 +31,7 @@ const ko = {
       '보정계수는 온도와 압력에 따라 달라지는 부피를 바로잡는 값이고, 평균열량은 가스 1㎥가 내는 열이에요.',
     correctionFactor: '보정계수',
     heatValue: '평균열량',
- total: '사용열량',
+    total: '사용열량',
   },
   charges: {
     title: '요금은 {{amount}}이에요',
@@ -91,7 +91,7 @@ const ko = {
   },
   estimate: {
     amount: '예상 요금',
- sinceMeterStart: '{{date}} 전에 쓰신 가스는 들어 있지 않아요.',
+    sinceMeterStart: '{{date}} 전에 쓰신 가스는 들어 있지 않아요.',
     note: '경감(할인) 전의 예상 금액이에요. 실제 청구 금액과 다를 수 있어요.',
   },
   forecast: {
@@ -146,7 +146,7 @@ const en: typeof ko = {
       'The correction factor allows for temperature and pressure. The heat value is the heat in 1㎥ of gas.',
     correctionFactor: 'Correction factor',
     heatValue: 'Heat value',
- total: 'Heat used',
+    total: 'Heat used',
   },
   charges: {
     title: 'The bill comes to {{amount}}',
@@ -206,7 +206,7 @@ const en: typeof ko = {
   },
   estimate: {
     amount: 'Estimated amount',
- sinceMeterStart: 'Gas used before {{date}} is not included.',
+    sinceMeterStart: 'Gas used before {{date}} is not included.',
     note: 'An estimate, before any discount. Your bill may differ.',
   },
   forecast: {

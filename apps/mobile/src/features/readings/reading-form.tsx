@@ -12,9 +12,9 @@ import { Screen } from '../../ui/screen';
 import { useTextProps } from '../../ui/typography';
 import { MeterPhotoField } from '../files/meter-photo-field';
 import { UploadSubmitButton } from '../files/upload-submit-button';
-import { useEstimateFacts } from '../insights/queries';
 import { EstimatedAmount } from '../insights/estimated-amount';
 import { ForecastLink } from '../insights/forecast-link';
+import { useEstimateFacts } from '../insights/queries';
 import { getLinkLabel } from '../links/link-label';
 import { HistoryLink } from './history-link';
 import { MeterPicture } from './meter-picture';
@@ -90,7 +90,15 @@ export function ReadingForm({ link, meter, onSent }: ReadingFormProps) {
           onCorrect={(corrected) => form.setValue('value', corrected, { shouldValidate: true })}
           onRequestReview={requestReview}
           renderUsage={(usageM3) => (
-            <UsageLine usageM3={usageM3}>{estimateFacts && meter.previous && <EstimatedAmount usageM3={usageM3} previous={meter.previous} facts={estimateFacts} />}</UsageLine>
+            <UsageLine usageM3={usageM3}>
+              {estimateFacts && meter.previous && (
+                <EstimatedAmount
+                  usageM3={usageM3}
+                  previous={meter.previous}
+                  facts={estimateFacts}
+                />
+              )}
+            </UsageLine>
           )}
         />
       </Column>

@@ -1,9 +1,9 @@
 import { formatUsage } from '@city-gas/rules/format';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../ui/layout';
 import { DetailRow } from '../../ui/rows';
 import { spacing } from '../../ui/theme';
-import type { ReactNode } from 'react';
 
 /** The usage that the typed reading implies. */
 export function UsageLine({ usageM3, children }: { usageM3: number; children: ReactNode }) {
