@@ -24,7 +24,7 @@ const order: GatewayOrder = {
   method: 'card',
   issuer: 'gwangju',
   language: 'ko',
-  returnUrl: `${publicUrl}/return?client=browser`,
+  returnUrl: `${publicUrl}/return`,
 };
 
 function createApp(onPaymentHint = async (_paymentId: string) => {}) {
@@ -66,22 +66,19 @@ test('an order that this server did not sign has no checkout page', async () => 
   expect(statusCode).toBe(404);
 });
 
-test.for([
-  ['/toss/success', 'gatewayTxId=key-1'],
-  ['/toss/fail', 'outcome=aborted'],
-])('%s redirects to the return URL with %s', async ([url, expected]) => {
+test("Toss's payment key reaches the return URL as gatewayTxId", async () => {
   const response = await createApp().inject({
-    url,
+    url: '/toss/success',
     query: { next: order.returnUrl, paymentKey: 'key-1' },
   });
 
-  expect(response.headers.location).toBe(`${order.returnUrl}&${expected}`);
+  expect(response.headers.location).toBe(`${order.returnUrl}?gatewayTxId=key-1`);
 });
 
 test('a return URL on another origin is refused', async () => {
   const response = await createApp().inject({
-    url: '/toss/fail',
-    query: { next: 'https://other.example/' },
+    url: '/toss/success',
+    query: { next: 'https://other.example/', paymentKey: 'key-1' },
   });
 
   expect(response.json()).toMatchObject({ code: 'invalidValue', field: 'next' });

@@ -16,7 +16,7 @@ function buildPaymentRequest(order: GatewayOrder, publicUrl: string) {
     orderId: order.paymentId,
     orderName: order.orderName.slice(0, 100),
     successUrl: `${publicUrl}/toss/success?${query}`,
-    failUrl: `${publicUrl}/toss/fail?${query}`,
+    failUrl: order.returnUrl,
   };
   if (!order.issuer) return { ...request, method: 'TRANSFER' };
   const card = {

@@ -14,19 +14,19 @@ interface TossRouteOptions {
 
 const paymentEventSchema = z.object({ data: z.object({ orderId: z.uuid() }) });
 
-/** The checkout page, the two URLs to which Toss returns the browser, and the webhook. */
+/** The checkout page, the URL to which Toss sends an authorized browser, and the webhook. */
 export const tossRoutes: FastifyPluginAsyncZod<TossRouteOptions> = async (
   app,
   { toss, onPaymentHint },
 ) => {
   const checkoutQuery = z.object({ order: z.string().max(4000) });
-  const failQuery = z.object({
+  const successQuery = z.object({
     next: z
       .string()
       .max(1000)
       .refine((url) => URL.parse(url)?.origin === toss.publicUrl),
+    paymentKey: z.string().max(200),
   });
-  const successQuery = failQuery.extend({ paymentKey: z.string().max(200) });
 
   app.get(
     '/toss/checkout',
@@ -53,12 +53,6 @@ export const tossRoutes: FastifyPluginAsyncZod<TossRouteOptions> = async (
       return reply.redirect(returnUrl.href, 303);
     },
   );
-
-  app.get('/toss/fail', { schema: { hide: true, querystring: failQuery } }, (request, reply) => {
-    const returnUrl = new URL(request.query.next);
-    returnUrl.searchParams.set('outcome', 'aborted');
-    return reply.redirect(returnUrl.href, 303);
-  });
 
   app.post('/toss/webhook', { schema: { hide: true } }, async (request) => {
     // Other events and other systems' orders get a 200 too, or Toss would resend them for days.

@@ -11,7 +11,7 @@ export interface GatewayOrder {
   language: Language;
   /**
    * Where the gateway's page sends the browser. The gateway appends the query parameter
-   * `gatewayTxId` after an authorization, or `outcome=aborted` when the page ends without one.
+   * `gatewayTxId` after an authorization.
    */
   returnUrl: string;
   /** The URL scheme, such as `citygas://`, with which a card app reopens the phone app. */
