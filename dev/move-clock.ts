@@ -27,8 +27,9 @@ export function createClockMover({ services, standIns: { clock } }: DevContext) 
     const previousTime = clock.now();
     const isBackward = targetTime < previousTime;
     await restampCommandLineBills(isBackward ? targetTime : previousTime);
-    clock.setTime(targetTime);
     if (isBackward) await cancelDelays(targetTime);
-    await runDueWork(services);
+    // Stopped during the work, so that the caller's next request is not already past a cut-off.
+    clock.freezeTime(targetTime);
+    await runDueWork(services).finally(() => clock.setTime(targetTime));
   };
 }

@@ -39,6 +39,9 @@ addApiKeyCommand(program);
 addRotateKeyCommand(program);
 addKakaoTemplatesCommand(program);
 
+// `npm run` starts in the project's root. A relative path is relative to where the command was typed.
+process.chdir(process.env.INIT_CWD ?? '.');
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,4 +1,4 @@
-import { request as createRequest } from 'node:http';
+import { maxHeaderSize, request as createRequest } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { buildPath } from '@city-gas/contract/client';
 import { splitEndpointKey } from '@city-gas/contract/endpoint';
@@ -49,7 +49,9 @@ export function sendRawRequest(
   { body, ...options }: RawRequest,
 ): Promise<RawResponse> {
   return new Promise((resolve, reject) => {
-    const request = createRequest(serverUrl, { ...options, timeout: RESPONSE_TIMEOUT_MS });
+    // The server drops the connection after an oversized URL, so it must not be reused.
+    const agent = options.path.length > maxHeaderSize ? false : undefined;
+    const request = createRequest(serverUrl, { ...options, agent, timeout: RESPONSE_TIMEOUT_MS });
     if (body) request.setHeader('content-length', body.length);
     request.on('timeout', () =>
       request.destroy(new Error(`No response in ${RESPONSE_TIMEOUT_MS} ms`)),

@@ -11,7 +11,7 @@ test.for(['public', 'account', 'number', 'item', 'office'] as const)(
   { timeout: 180_000 },
   async (group, { scenario }) => {
     for (const [seed, sample] of listSamples(scenario.ids, [group]).entries()) {
-      const cases = selectCases(sample, seed, CASES_PER_ROUTE);
+      const cases = await selectCases(sample, seed, CASES_PER_ROUTE);
       expect.soft(await runCases(scenario, sample, cases)).toEqual([]);
     }
   },

@@ -31,11 +31,11 @@ async function runRound(scenario: Scenario, casesPerRoute: number) {
   const samples = listSamples(scenario.ids).filter(({ key }) => key.includes(flags.route));
   let requestCount = 0;
   let faultCount = 0;
-  for (const sample of samples) {
+  for (const [index, sample] of samples.entries()) {
     const routeLimit = sample.key.startsWith('POST /office/imports/')
       ? MAX_CASES_PER_IMPORT_ROUTE
       : Infinity;
-    const cases = selectCases(sample, Number(flags.seed), Math.min(casesPerRoute, routeLimit));
+    const cases = await selectCases(sample, Number(flags.seed) + index, Math.min(casesPerRoute, routeLimit));
     const faults = await runCases(scenario, sample, cases);
     for (const fault of faults) console.error(fault);
     requestCount += cases.length;

@@ -9,7 +9,7 @@ import { listFileCases, listTransportCases } from './transport-cases.ts';
 const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
 
 /** Returns at most `maxCount` of the route's cases. `seed` decides which, and their order. */
-export function selectCases(sample: Sample, seed: number, maxCount: number): FuzzCase[] {
+export async function selectCases(sample: Sample, seed: number, maxCount: number): Promise<FuzzCase[]> {
   const cases = [
     ...listFieldCases(sample),
     ...listTransportCases(sample),
@@ -17,7 +17,8 @@ export function selectCases(sample: Sample, seed: number, maxCount: number): Fuz
   ];
   const length = Math.min(maxCount, cases.length);
   const selection = fc.shuffledSubarray(cases, { minLength: length, maxLength: length });
-  return fc.sample(selection, { seed, numRuns: 1 }).flat();
+  const [selectedCases = []] = await fc.sample(selection, { seed, numRuns: 1 });
+  return selectedCases;
 }
 
 /** The server closes the connection of an oversized request, which can overtake its response. */
