@@ -35,7 +35,11 @@ async function runRound(scenario: Scenario, casesPerRoute: number) {
     const routeLimit = sample.key.startsWith('POST /office/imports/')
       ? MAX_CASES_PER_IMPORT_ROUTE
       : Infinity;
-    const cases = await selectCases(sample, Number(flags.seed) + index, Math.min(casesPerRoute, routeLimit));
+    const cases = await selectCases(
+      sample,
+      Number(flags.seed) + index,
+      Math.min(casesPerRoute, routeLimit),
+    );
     const faults = await runCases(scenario, sample, cases);
     for (const fault of faults) console.error(fault);
     requestCount += cases.length;

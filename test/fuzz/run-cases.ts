@@ -9,7 +9,11 @@ import { listFileCases, listTransportCases } from './transport-cases.ts';
 const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
 
 /** Returns at most `maxCount` of the route's cases. `seed` decides which, and their order. */
-export async function selectCases(sample: Sample, seed: number, maxCount: number): Promise<FuzzCase[]> {
+export async function selectCases(
+  sample: Sample,
+  seed: number,
+  maxCount: number,
+): Promise<FuzzCase[]> {
   const cases = [
     ...listFieldCases(sample),
     ...listTransportCases(sample),

@@ -1,6 +1,6 @@
 import { type CalendarDate, getPeriod, type Period } from './calendar.ts';
 import type { ReadingSchedule } from './reading-window.ts';
-import { acceptValue, refuseWith, type Verdict } from './verdict.ts';
+import { acceptValue, allowed, refuseWith, type Verdict } from './verdict.ts';
 
 export const MAX_NAME_LENGTH = 60;
 export const MAX_ADDRESS_LENGTH = 200;
@@ -14,6 +14,15 @@ export function hasContractEnded(
   today: CalendarDate,
 ): boolean {
   return contract.endsOn !== null && contract.endsOn < today;
+}
+
+/** Outside its dates, the home belongs to another tenant. */
+export function checkContractCovers(
+  contract: { startsOn: CalendarDate; endsOn: CalendarDate | null },
+  date: CalendarDate,
+): Verdict<'contractNotStarted' | 'contractEnded'> {
+  if (date < contract.startsOn) return refuseWith('contractNotStarted');
+  return hasContractEnded(contract, date) ? refuseWith('contractEnded') : allowed;
 }
 
 /** Refuses a schedule whose window could still be open when the next one opens in February. */

@@ -95,3 +95,17 @@ test('the second of two decisions is refused', async ({ server }) => {
 
   await expect(secondDecision).rejects.toMatchObject({ code: 'versionConflict' });
 });
+
+test.for([
+  ['2026-03-18', 'active'],
+  ['2026-03-17', 'cancelled'],
+])('the mandate of a contract that ended on %s is %s', async ([endsOn, state], { server }) => {
+  const { api, params, contract } = await createHousehold(server, { endsOn });
+  await createMandate(server, contract);
+
+  await server.runDueWork();
+
+  expect(await api('GET /customers/:no/auto-debit', { params })).toMatchObject({
+    mandate: { state },
+  });
+});

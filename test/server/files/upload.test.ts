@@ -1,7 +1,9 @@
+import { request as createRequest } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { MAX_FILE_BYTES } from '@city-gas/rules/files';
 import sharp from 'sharp';
 import { expect } from 'vitest';
+import { createApiKey } from '../../../apps/server/src/features/staff/api-keys.ts';
 import { createUser } from '../../support/factories.ts';
 import {
   createImage,
@@ -112,4 +114,20 @@ test("another user's upload cannot be attached", async ({ server }) => {
   const submission = submitReading(household, 1351, { photoId: await uploadPhoto(stranger.api) });
 
   await expect(submission).rejects.toMatchObject({ code: 'fileUnavailable', field: 'photoId' });
+});
+
+test('an interrupted upload is not a server failure', async ({ server }) => {
+  const { token } = await createApiKey(server.db, { name: 'ERP', role: 'billing' }, new Date());
+  const request = createRequest(`${server.url}/office/imports/files/bills?fileName=bills.csv`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/octet-stream' },
+  });
+
+  request.on('error', () => {}).write('id,customerNo', () => request.destroy());
+
+  await expect
+    .poll(() => server.db.selectFrom('auditLog').select('refusalCode').execute(), {
+      timeout: 30_000,
+    })
+    .toEqual([{ refusalCode: 'invalidRequest' }]);
 });

@@ -1,7 +1,7 @@
 import { mkdtempDisposable, readFile, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { createScratchDatabase, dropDatabase } from '../../../dev/postgres.ts';
 import { createBill, createContract } from '../../support/factories.ts';
 import { generateBillLines, getSamplePath, listStoredBills } from '../../support/imports.ts';
@@ -74,4 +74,18 @@ test('an import that is killed after writing bills leaves none of them', async (
     .poll(() => server.runDueWork().then(getRun), POLL_OPTIONS)
     .toMatchObject({ state: 'failed' });
   expect(await listStoredBills(server)).toEqual([correctedBill]);
+});
+
+test('a relative path is resolved from the directory in which npm was run', async ({ server }) => {
+  vi.stubEnv('INIT_CWD', getSamplePath('.'));
+  onTestFinished(() => void vi.unstubAllEnvs());
+
+  const { stdout } = await runOffice(
+    server.services.settings.databaseUrl,
+    'import',
+    'contracts',
+    'contracts.csv',
+  );
+
+  expect(stdout).toContain('Imported.');
 });

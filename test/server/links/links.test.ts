@@ -108,3 +108,14 @@ test('those already linked are told who joined, by a masked name', async ({ serv
 
   expect(server.inbox).toMatchObject([{ to: user.phone, text: expect.stringContaining('김*희') }]);
 });
+
+test('an account can link at most 20 times a day', async ({ server }) => {
+  const contract = await createContract(server);
+  const user = await createUser(server);
+  for (let count = 0; count < 20; count++) {
+    await linkNumber(user, contract);
+    await user.api('DELETE /links/:no', { params: { no: contract.customerNo } });
+  }
+
+  await expect(linkNumber(user, contract)).rejects.toMatchObject({ code: 'rateLimited' });
+});

@@ -177,3 +177,28 @@ test.for([
     expect((await api('GET /visits')).items).toHaveLength(maxCount);
   },
 );
+
+test("the next tenant cannot book a visit to the current tenant's home", async ({ server }) => {
+  await createCentre(server);
+  const { api, params } = await createHousehold(server, { startsOn: '2026-06-19' });
+
+  const booking = api('POST /customers/:no/visits', {
+    params,
+    body: { ...safetyCheckBooking, type: 'supplyStop' },
+  });
+
+  await expect(booking).rejects.toMatchObject({ code: 'contractNotStarted' });
+});
+
+test('a visit cannot be moved to before the start of its contract', async ({ server }) => {
+  await createCentre(server);
+  const { api, params } = await createHousehold(server, { startsOn: VISIT_DATE });
+  const { id } = await api('POST /customers/:no/visits', { params, body: safetyCheckBooking });
+
+  const change = api('PATCH /visits/:id', {
+    params: { id },
+    body: { date: '2026-06-17', slot: 'am' },
+  });
+
+  await expect(change).rejects.toMatchObject({ code: 'contractNotStarted' });
+});

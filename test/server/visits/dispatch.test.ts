@@ -157,3 +157,15 @@ test("a deleted account's move-in is removed", async ({ server }) => {
 
   expect(await server.db.selectFrom('visits').select('id').execute()).toEqual([]);
 });
+
+test('the days of a centre can be listed from the last accepted date', async ({ server }) => {
+  await createCentre(server);
+  const office = await createOfficeClient(server, 'dispatch');
+
+  const { items } = await office('GET /office/centres/:region/days', {
+    params: { region: 'gwangju' },
+    query: { from: '2099-12-31' },
+  });
+
+  expect(items.at(-1)?.date).toBe('2100-01-30');
+});

@@ -4,11 +4,19 @@ import { RequestError } from './request-error.ts';
 
 async function* limitByteCount(payload: Readable, maxBytes: number): AsyncIterable<Buffer> {
   let byteCount = 0;
-  // The socket must outlive an early exit, or the client would never receive the error response.
-  for await (const chunk of payload.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
-    byteCount += chunk.length;
-    if (byteCount > maxBytes) throw new RequestError('bodyTooLarge', { values: { maxBytes } });
-    yield chunk;
+  try {
+    // The socket must outlive an early exit, or the client would never receive the error response.
+    for await (const chunk of payload.iterator({
+      destroyOnReturn: false,
+    }) as AsyncIterable<Buffer>) {
+      byteCount += chunk.length;
+      if (byteCount > maxBytes) throw new RequestError('bodyTooLarge', { values: { maxBytes } });
+      yield chunk;
+    }
+  } catch (error) {
+    if (error instanceof RequestError) throw error;
+    // A phone that loses its signal is not a server failure, and must not be logged as one.
+    throw new RequestError('invalidRequest', { detail: 'The upload was interrupted.' });
   }
 }
 

@@ -100,8 +100,9 @@ const visitDecision = z.discriminatedUnion('state', [
 export type VisitDecision = z.output<typeof visitDecision>;
 
 const officeDay = z.object({
-  id: calendarDate,
-  date: calendarDate,
+  // A list of days can run past the last date that `calendarDate` accepts.
+  id: z.iso.date(),
+  date: z.iso.date(),
   capacity: dayCapacity,
   booked: z.object({ am: z.int(), pm: z.int() }),
   isOverridden: z.boolean().describe("Staff have set this day's capacity"),
@@ -112,6 +113,7 @@ const dayParams = z.object({ region, date: calendarDate });
 
 export const errors = {
   visitDateOutOfRange: { status: 422, title: 'A visit can be booked 1 to 30 days ahead.' },
+  contractNotStarted: { status: 422, title: 'The date is before the start of the contract.' },
   addressMismatch: { status: 422, title: 'The address does not match the customer number.' },
   addressInOtherRegion: { status: 422, title: 'The address is not in the chosen area.' },
   dayClosed: { status: 409, title: 'The service centre makes no visits on that day.' },

@@ -36,6 +36,10 @@ export const visitsFeature: ConsoleFeature = {
       ko: '방문하지 않는 날입니다. 먼저 그날의 정원을 정해 주세요.',
       en: 'That day is closed. Give it a capacity first.',
     },
+    contractNotStarted: {
+      ko: '계약 시작일보다 이른 날짜입니다.',
+      en: 'That date is before the contract starts.',
+    },
     slotFull: {
       ko: '정원이 찼습니다. 다른 시간을 고르거나 정원을 늘려 주세요.',
       en: 'That slot is full. Pick another, or raise its capacity.',

@@ -85,6 +85,7 @@ const ko = {
     addressInOtherRegion:
       '고른 지역의 주소가 아니에요. 주소를 고치거나 뒤로 가서 지역을 바꿔 주세요.',
     dayClosed: '그날은 방문하지 않아요. 다른 날을 골라 주세요.',
+    contractNotStarted: '가스 사용 시작일부터 예약할 수 있어요. 다른 날짜를 골라 주세요.',
     slotFull: '그 시간은 예약이 다 찼어요. 다른 시간을 골라 주세요.',
     changeCutoffPassed: '방문 전날 17:00가 지났어요. 고객센터로 전화해 주세요.',
     visitClosed: '이미 끝났거나 취소된 방문이에요.',
@@ -186,6 +187,7 @@ const en: typeof ko = {
     addressInOtherRegion:
       'This address is in another area. Correct it, or go back and change the area.',
     dayClosed: 'We make no visits on that day. Please choose another.',
+    contractNotStarted: 'That day is before your contract starts. Please choose a later one.',
     slotFull: 'That time is now fully booked. Please choose another.',
     changeCutoffPassed:
       'It is past 17:00 on the day before the visit. Please call the service centre.',

@@ -25,4 +25,5 @@ create table contracts (
   ) deferrable
 );
 create index on contracts (region);
+create index on contracts (ends_on) where ends_on is not null;
 create index on contracts (inspection_due_on);

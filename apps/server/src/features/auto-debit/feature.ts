@@ -1,5 +1,6 @@
 import { addDays, getSeoulInstant } from '@city-gas/rules/calendar';
 import type { Feature, Sweep } from '../../feature.ts';
+import { endedContractMandateSweep } from './ended-contracts.ts';
 import {
   autoDebitActivatedMessage,
   autoDebitRejectedMessage,
@@ -25,6 +26,6 @@ const deleteEndedMandates: Sweep = {
 
 export const autoDebitFeature: Feature = {
   routes: [addAutoDebitRoutes, addAutoDebitOfficeRoutes],
-  sweeps: [deleteEndedMandates],
+  sweeps: [endedContractMandateSweep, deleteEndedMandates],
   messages: [autoDebitActivatedMessage, autoDebitRejectedMessage, debitBouncedMessage],
 };

@@ -1,7 +1,11 @@
+import { consumeRateLimits } from '../../http/rate-limit.ts';
 import type { Router } from '../../http/router.ts';
 import { linkContract } from './link-contract.ts';
 import { matchContract } from './match-contract.ts';
 import { getLink, listLinks } from './queries.ts';
+
+/** Each link sends a paid message to everyone who is already linked. */
+const LINKS_PER_USER_PER_DAY = 20;
 
 export function addLinkRoutes(router: Router): void {
   router.add('GET /links', async (context) => ({ items: await listLinks(context) }));
@@ -9,7 +13,14 @@ export function addLinkRoutes(router: Router): void {
   router.add('POST /links', {
     prepare: matchContract,
     async handle(context, contract) {
-      await linkContract(context, context.userId, contract);
+      const { db, now, userId } = context;
+      await linkContract(context, userId, contract);
+      const limit = {
+        key: `linked:user:${userId}`,
+        maxAttempts: LINKS_PER_USER_PER_DAY,
+        windowSeconds: 86_400,
+      };
+      await consumeRateLimits(db, [limit], now);
       return getLink(context, contract.customerNo);
     },
   });

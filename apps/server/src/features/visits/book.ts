@@ -1,4 +1,4 @@
-import { hasContractEnded } from '@city-gas/rules/contracts';
+import { checkContractCovers } from '@city-gas/rules/contracts';
 import type { Region } from '@city-gas/rules/regions';
 import {
   checkBookingLimits,
@@ -85,7 +85,7 @@ export async function bookContractVisit(
   contract: LinkedContract,
   booking: Booking & { type: VisitType },
 ): Promise<string> {
-  if (hasContractEnded(contract, booking.date)) throw new RequestError('contractEnded');
+  enforceVerdict(checkContractCovers(contract, booking.date));
   enforceVerdict(checkVisitAddress(booking, contract.address), 'address');
   return insertVisit(context, { ...booking, region: contract.region, contractId: contract.id });
 }

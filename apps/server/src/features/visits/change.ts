@@ -1,10 +1,10 @@
 import type { Visit } from '@city-gas/contract/features/visits';
-import { hasContractEnded } from '@city-gas/rules/contracts';
+import { checkContractCovers } from '@city-gas/rules/contracts';
 import type { VisitTime } from '@city-gas/rules/visits';
 import type { Updateable } from 'kysely';
 import type { Database } from '../../db/connection.ts';
 import type { DB } from '../../db/schema.ts';
-import { RequestError } from '../../http/request-error.ts';
+import { enforceVerdict } from '../../http/request-error.ts';
 import type { OperationContext } from '../../http/route-context.ts';
 import { reserveSlot } from './capacity.ts';
 import { announceVisit } from './messages.ts';
@@ -46,10 +46,10 @@ export async function rescheduleVisit(
   if (date === visit.date && slot === visit.slot) return;
   const contract = await context.db
     .selectFrom('contracts')
-    .select('endsOn')
+    .select(['startsOn', 'endsOn'])
     .where('id', '=', visit.contractId)
     .executeTakeFirst();
-  if (contract && hasContractEnded(contract, date)) throw new RequestError('contractEnded');
+  if (contract) enforceVerdict(checkContractCovers(contract, date));
 
   await reserveSlot(context, visit.region, { date, slot });
   const changedVisit = await updateVisit(context.db, visit, {
