@@ -16,8 +16,7 @@ export async function seedOfficeItems(server: TestServer) {
     .values({ ...tariffRates, effectiveOn: '2020-01-01' })
     .onConflict((conflict) => conflict.column('effectiveOn').doUpdateSet({ version: 1 }))
     .returning('id')
-    .executeTakeFirstOrThrow()
-    .catch(() => ({ id: randomUUID() }));
+    .executeTakeFirstOrThrow();
   const apiKey = await admin('POST /office/api-keys', { body: { name: 'ERP', role: 'billing' } });
   const report = await server.api('POST /reports', { body: SMELL_REPORT });
   const { setupToken } = await admin('POST /office/staff', {

@@ -1,4 +1,3 @@
-import { endpoints } from '@city-gas/contract/catalog';
 import type { EndpointKey } from '@city-gas/contract/types';
 import { buildAccountSamples, buildItemSamples, buildNumberSamples } from './customer.ts';
 import type { SampleIds } from './ids.ts';
@@ -32,6 +31,5 @@ export function listSamples(
 ): Sample[] {
   return groups
     .flatMap((group) => Object.entries(builders[group](ids)))
-    .filter(([key]) => key in endpoints)
     .map(([key, request]) => ({ key, ...request }) as Sample);
 }

@@ -18,7 +18,8 @@ const technicalCodes = splitWords(`
 
 // A new code needs a message in both clients until it is added to one of the next two lists.
 const officeOnlyCodes = splitWords(`
-  contractOverlaps contractEndsBeforeStart readingScheduleInvalid searchTermTooShort
+  contractOverlaps contractEndsBeforeStart readingScheduleInvalid scheduleChangeEmpty
+  searchTermTooShort
   exportRangeReversed exportTooLarge importRefused encodingUnsupported effectiveDateInPast
   staffCredentialsIncorrect staffLoginIdTaken lastAdmin totpCodeIncorrect totpCodeUsed
   setupTokenInvalid tariffValueInvalid tariffDateTaken visitInFuture`);
