@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createApiClient } from '@city-gas/contract/client';
+import type { Clock } from '../../apps/server/src/ports/clock.ts';
 import { createScratchDatabase, dropDatabase } from '../../dev/postgres.ts';
 import { sampleSupplier } from '../../dev/sample-supplier.ts';
 import { startExpoPushSimulator } from '../providers/simulators/expo-push.ts';
@@ -13,10 +14,10 @@ import { findFreePorts } from './free-ports.ts';
 import { type ProcessOptions, type ServerProcess, spawnServerProcess } from './server-process.ts';
 
 /** An empty database, a simulator of every provider, and the environment that points at them. */
-export async function createDeployment() {
+export async function createDeployment(gatewayClock?: Clock) {
   const database = await createScratchDatabase();
   const directory = await mkdtemp(path.join(tmpdir(), 'city-gas-deployment-'));
-  const toss = await startTossSimulator();
+  const toss = await startTossSimulator(gatewayClock);
   const solapi = await startSolapiSimulator();
   const expoPush = await startExpoPushSimulator();
   const website = await startWebsiteSimulator();

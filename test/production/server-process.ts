@@ -10,11 +10,17 @@ const serverDirectory = path.resolve(import.meta.dirname, '../../apps/server');
 export interface ProcessOptions {
   role?: 'all' | 'server' | 'worker';
   environment?: NodeJS.ProcessEnv;
+  /** Replaces the production entry. */
+  entryPath?: string;
 }
 
 /** Spawns the production entry. It inherits no variable, so it cannot reach a real provider. */
-export function spawnServerProcess({ role = 'all', environment = {} }: ProcessOptions) {
-  const child = spawn(process.execPath, [`${serverDirectory}/main.ts`, role], { env: environment });
+export function spawnServerProcess({
+  role = 'all',
+  environment = {},
+  entryPath = `${serverDirectory}/main.ts`,
+}: ProcessOptions) {
+  const child = spawn(process.execPath, [entryPath, role], { env: environment });
   const exit = once(child, 'exit');
   const errorOutput = text(child.stderr);
   const logLines = createInterface({ input: child.stdout });
@@ -22,6 +28,9 @@ export function spawnServerProcess({ role = 'all', environment = {} }: ProcessOp
   return {
     /** Emits `line` for each JSON log line. */
     logLines,
+    /** Resolves with standard error when the process exits. */
+    errorOutput,
+    sendSignal: (signal: NodeJS.Signals) => child.kill(signal),
     /** Resolves at the next log line with this `msg`. Rejects with standard error on exit. */
     waitForLog: (message: string) =>
       new Promise<void>((resolve, reject) => {

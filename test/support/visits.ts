@@ -18,7 +18,7 @@ export const moveInBooking = { ...safetyCheckBooking, type: 'moveIn', region: 'g
 
 /** By default Gwangju's centre, which is closed on Sundays. */
 export async function createCentre(
-  server: TestServer,
+  server: Pick<TestServer, 'db'>,
   overrides: Partial<Insertable<DB['centres']>> = {},
 ) {
   await server.db

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Clock } from '../../../apps/server/src/ports/clock.ts';
 
 export interface TossPayment {
   paymentKey: string;
@@ -35,7 +36,7 @@ export function createErrorResponse(status: number, code: string): TossResponse 
 }
 
 /** The simulated gateway's own record of payments, and the operations that change it. */
-export function createTossRecords() {
+export function createTossRecords(clock: Clock) {
   const paymentsByKey = new Map<string, TossPayment>();
   const paymentsByOrderId = new Map<string, TossPayment>();
   const declineCodes = new Map<TossPayment, string | undefined>();
@@ -54,7 +55,7 @@ export function createTossRecords() {
       orderId,
       status,
       amount,
-      transactionAt: new Date(),
+      transactionAt: clock.now(),
     });
     return { status: 200, body: { ...payment } };
   }

@@ -1,5 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import type { Clock } from '../../../apps/server/src/ports/clock.ts';
 import { startSimulator } from './simulator.ts';
 import { addTossPages } from './toss-pages.ts';
 import { createErrorResponse, createTossRecords, type TossResponse } from './toss-records.ts';
@@ -25,9 +26,9 @@ const transactionQuerySchema = z.strictObject({
 
 type ApiRequest = FastifyRequest<{ Params: { id: string } }>;
 
-export async function startTossSimulator() {
+export async function startTossSimulator(clock: Clock = { now: () => new Date() }) {
   const credentials = { clientKey: 'test_ck_simulated', secretKey: 'test_sk_simulated' };
-  const records = createTossRecords();
+  const records = createTossRecords(clock);
   const responsesByIdempotencyKey = new Map<unknown, TossResponse>();
 
   /** Adds authentication and idempotent replay to an operation. */

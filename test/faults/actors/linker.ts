@@ -1,0 +1,33 @@
+import { MAX_LINK_COUNT } from '@city-gas/rules/links';
+import { allowRefusal } from '../client.ts';
+import type { RunContext } from '../context.ts';
+import type { Household, Session, SignedInMember } from '../households.ts';
+
+export async function linkContract(
+  { journal }: RunContext,
+  { api, loginId, knownPayerNames }: SignedInMember,
+  { contract: { customerNo, payerName } }: Household,
+) {
+  knownPayerNames.add(payerName);
+  const link = await api('POST /links', { body: { customerNo, payerName } });
+  journal.links.set(`${loginId} ${customerNo}`, true);
+  return link;
+}
+
+/** Requests more links at once than the account has room for, then removes some of them. */
+export async function linkRelatives(context: RunContext, session: Session): Promise<void> {
+  const { households, journal, random } = context;
+  const { member, params } = session;
+  const candidates = households.filter(({ contract }) => contract.customerNo !== params.no);
+  const links = await Promise.all(
+    random
+      .pickItems(candidates, MAX_LINK_COUNT)
+      .map((relative) => linkContract(context, member, relative))
+      .map((request) => allowRefusal(request, 'linkLimitReached', 'alreadyLinked')),
+  );
+  for (const link of links) {
+    if (!link || random.drawBoolean(0.6)) continue;
+    await member.api('DELETE /links/:no', { params: { no: link.customerNo } });
+    journal.links.set(`${member.loginId} ${link.customerNo}`, false);
+  }
+}

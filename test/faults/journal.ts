@@ -1,0 +1,41 @@
+import type { ImportSummary, JsonRow } from '@city-gas/contract/features/imports';
+import type { Payment } from '@city-gas/contract/features/pay';
+import type { Visit } from '@city-gas/contract/features/visits';
+import type { ImportKind } from '@city-gas/rules/imports';
+
+export interface ImportRecord {
+  kind: ImportKind;
+  rows: JsonRow[];
+  /** `undefined` if the server refused the import. */
+  summary: ImportSummary | undefined;
+}
+
+/** What the clients were told. The checks compare it with the database and the providers' records. */
+export function createJournal() {
+  return {
+    /** The latest reply about each payment, by ID. */
+    payments: new Map<string, Payment>(),
+    /** The latest reply about each visit, by its unique note. */
+    visits: new Map<string, Visit & { bookerLoginId: string }>(),
+    /** The values of the latest concurrent submissions, by reading ID. */
+    readingValues: new Map<string, number[]>(),
+    /** Whether the link must exist, by `<loginId> <customerNo>`. */
+    links: new Map<string, boolean>(),
+    /** Report IDs, by their unique location. */
+    reportIds: new Map<string, string>(),
+    /** The IDs of the readings that staff accepted and the reports that they acknowledged. */
+    decidedIds: new Set<string>(),
+    imports: [] as ImportRecord[],
+    /** Writes whose retry was not answered with the reply that had been lost. */
+    replayMismatches: [] as string[],
+    faultCounts: new Map<string, number>(),
+    /** Crashes, SQL errors and refusals that no injected fault or race explains. */
+    unexpectedErrors: new Map<string, number>(),
+  };
+}
+
+export type Journal = ReturnType<typeof createJournal>;
+
+export function incrementCount(counts: Map<string, number>, key: string, amount = 1): void {
+  counts.set(key, (counts.get(key) ?? 0) + amount);
+}
