@@ -53,6 +53,7 @@ export async function startCluster(resources: AsyncDisposableStack, journal: Jou
     S3_BUCKET: s3.bucket,
     // A killed server cannot remove the upload of an import.
     TMPDIR: deployment.directory,
+    NODE_COMPILE_CACHE: path.join(deployment.directory, 'compile-cache'),
   };
   const supervisors = await Promise.all(
     (['server', 'server', 'worker', 'worker'] as const).map(async (role) =>

@@ -80,6 +80,14 @@ test('removing the default number makes another the default', async ({ server })
   expect((await user.api('GET /links')).items).toEqual([{ ...second, isDefault: true }]);
 });
 
+test('a removal that is retried after a lost reply succeeds', async ({ server }) => {
+  const { api, params } = await createHousehold(server);
+  const request = { params, idempotencyKey: 'removal-1' };
+  await api('DELETE /links/:no', request);
+
+  await expect(api('DELETE /links/:no', request)).resolves.toEqual({});
+});
+
 test("a former tenant's name links their own contract, not the newcomer's", async ({ server }) => {
   const former = await createContract(server, { endsOn: '2026-03-31' });
   const current = await createContract(server, {

@@ -91,7 +91,8 @@ export const endpoints = {
   },
   'DELETE /links/:no': {
     summary: 'Remove a linked number',
-    access: 'household',
+    // Not `household`: a retry must reach its stored result after the link is gone.
+    access: 'user',
     params: householdParams,
     response: emptyResponse,
   },

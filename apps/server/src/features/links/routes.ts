@@ -1,4 +1,5 @@
 import { consumeRateLimits } from '../../http/rate-limit.ts';
+import { RequestError } from '../../http/request-error.ts';
 import type { Router } from '../../http/router.ts';
 import { linkContract } from './link-contract.ts';
 import { matchContract } from './match-contract.ts';
@@ -51,7 +52,8 @@ export function addLinkRoutes(router: Router): void {
       .deleteFrom('links')
       .where('userId', '=', userId)
       .where('customerNo', '=', params.no)
-      .execute();
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new RequestError('notLinked'));
     return {};
   });
 }
