@@ -16,15 +16,16 @@ import type { InboxMessage } from '../../dev/stand-ins/senders.ts';
 /** A Tuesday. Every test starts at 10:00 on this date in Seoul. */
 export const TODAY = '2026-06-16';
 
-/** Starts the server on a loopback port, with stand-in providers and a database of its own. */
-export async function startTestServer(extendApp?: (app: FastifyInstance) => Promise<void>) {
-  const database = await createScratchDatabase(process.env.TEMPLATE_DATABASE_NAME);
+type ExtendApp = (app: FastifyInstance) => Promise<void>;
+
+/** Starts the server on a loopback port, with stand-in providers. */
+export async function startServerOnDatabase(databaseUrl: string, extendApp?: ExtendApp) {
   const fileDirectory = await mkdtemp(path.join(tmpdir(), 'city-gas-files-'));
   const inbox: InboxMessage[] = [];
   const standIns = createStandIns(fileDirectory, (message) => inbox.push(message));
   standIns.clock.setTime(new Date(`${TODAY}T10:00:00+09:00`));
 
-  const settings = createDevSettings(database.url, 'http://127.0.0.1');
+  const settings = createDevSettings(databaseUrl, 'http://127.0.0.1');
   const services = createServices(
     settings,
     standIns,
@@ -35,7 +36,7 @@ export async function startTestServer(extendApp?: (app: FastifyInstance) => Prom
   await extendApp?.(app);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   // The port is known only after `listen`.
-  Object.assign(settings, createDevSettings(database.url, url));
+  Object.assign(settings, createDevSettings(databaseUrl, url));
 
   const createClient = (token?: string) =>
     createApiClient({ baseURL: url, proxy: false, timeout: 60_000, getToken: () => token });
@@ -58,10 +59,22 @@ export async function startTestServer(extendApp?: (app: FastifyInstance) => Prom
       app.server.closeAllConnections();
       await closing;
       await services.pool.end();
-      await dropDatabase(database.name);
       await rm(fileDirectory, { recursive: true });
     },
   };
 }
 
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestServer = Awaited<ReturnType<typeof startServerOnDatabase>>;
+
+/** Starts the server on a database of its own, which `stop` drops. */
+export async function startTestServer(extendApp?: ExtendApp): Promise<TestServer> {
+  const database = await createScratchDatabase(process.env.TEMPLATE_DATABASE_NAME);
+  const server = await startServerOnDatabase(database.url, extendApp);
+  return {
+    ...server,
+    async stop() {
+      await server.stop();
+      await dropDatabase(database.name);
+    },
+  };
+}

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { features } from './features.ts';
 import { registerRefusalAudit } from './http/audit-refusals.ts';
 import { parseBinaryBody } from './http/binary-body.ts';
@@ -11,6 +11,7 @@ import { registerJsonParser } from './http/json-body.ts';
 import { registerOpenApi } from './http/openapi.ts';
 import { createNotFoundError } from './http/request-error.ts';
 import { createRouter } from './http/router.ts';
+import { compileSerializer } from './http/serialization.ts';
 import { RequestLogController } from './logging.ts';
 import type { Services } from './services.ts';
 
@@ -42,7 +43,7 @@ export async function createServer(services: Services): Promise<FastifyInstance>
     frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(createNotFoundError(), request, reply));
   app.addContentTypeParser('application/octet-stream', parseBinaryBody);

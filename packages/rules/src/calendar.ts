@@ -52,8 +52,8 @@ export function getPeriod(date: CalendarDate): Period {
 }
 
 export function addMonths(period: Period, monthCount: number): Period {
-  const firstDay = new Date(getFirstDate(period));
-  return getPeriod(formatUtcDate(firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount)));
+  const monthIndex = Number(period.slice(0, 4)) * 12 + Number(period.slice(5)) - 1 + monthCount;
+  return `${Math.floor(monthIndex / 12)}-${String((monthIndex % 12) + 1).padStart(2, '0')}`;
 }
 
 export function getFirstDate(period: Period): CalendarDate {
@@ -61,7 +61,9 @@ export function getFirstDate(period: Period): CalendarDate {
 }
 
 export function getLastDate(period: Period): CalendarDate {
-  return addDays(getFirstDate(addMonths(period, 1)), -1);
+  // `Date.UTC` counts months from 0, so this is day 0 of the next month.
+  const lastDay = new Date(Date.UTC(Number(period.slice(0, 4)), Number(period.slice(5)), 0));
+  return `${period}-${lastDay.getUTCDate()}`;
 }
 
 export function isBusinessDay(date: CalendarDate, holidays: Holidays): boolean {

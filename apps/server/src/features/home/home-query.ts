@@ -15,15 +15,17 @@ export interface HomeLinkRow extends Omit<LinkRow, 'hasOwedBills'> {
   updatedRequest: HomeRequest | null;
 }
 
+export interface HomeRow {
+  defaultCustomerNo: string | null;
+  unseenPaymentId: string | null;
+  linkRows: HomeLinkRow[];
+}
+
 /**
  * Selects the facts of every number that the user has linked, since the switcher marks those that
  * need attention. `$4` is today. A move-in has no contract yet, so it goes with the requested number.
  */
-export const homeQuery = prepareHouseholdQuery<{
-  defaultCustomerNo: string | null;
-  unseenPaymentId: string | null;
-  linkRows: HomeLinkRow[];
-}>(
+export const homeQuery = prepareHouseholdQuery<HomeRow>(
   'home',
   `(select default_customer_no from users where users.id = sessions.user_id) as "defaultCustomerNo",
    ${UNSEEN_PAYMENT_ID_SQL} as "unseenPaymentId",
@@ -38,7 +40,8 @@ export const homeQuery = prepareHouseholdQuery<{
           order by due_date, id) as "owedBills",
         (select ${BILL_TUPLE_SQL} from bills
           where contract_id = contract.id
-          order by period desc, due_date desc, id desc limit 1) as "latestBill",
+            and period = (select max(period) from bills where contract_id = contract.id)
+          order by due_date desc, id desc limit 1) as "latestBill",
         (select max(window_start) from readings
           where contract_id = contract.id and state <> 'rejected') as "lastReadWindowStart",
         (select json_build_object('id', id, 'type', type, 'date', date, 'slot', slot, 'state', state)

@@ -1,55 +1,12 @@
-import type { Home } from '@city-gas/contract/features/home';
-import { getOverdueCutoff } from '@city-gas/rules/bills';
-import type { CalendarDate } from '@city-gas/rules/calendar';
-import { hasContractEnded } from '@city-gas/rules/contracts';
-import { chooseHomePriority } from '@city-gas/rules/home';
-import { getCurrentOrNextWindow } from '@city-gas/rules/reading-window';
-import { RequestError } from '../../http/request-error.ts';
 import type { Router } from '../../http/router.ts';
-import { type BillTuple, convertBillTuple } from '../bills/bill-tuple.ts';
-import { convertLinkRow, findDefaultCustomerNo } from '../links/queries.ts';
-import { type HomeLinkRow, homeQuery } from './home-query.ts';
-
-function getPriority(
-  row: HomeLinkRow,
-  today: CalendarDate,
-  overdueCutoff: CalendarDate,
-): Home['priority'] {
-  const convertBill = (tuple: BillTuple) => convertBillTuple(tuple, row.customerNo, overdueCutoff);
-  const { readingStartDay: startDay, readingEndDay: endDay } = row;
-  const takesReadings = startDay !== null && endDay !== null && !hasContractEnded(row, today);
-  const facts = {
-    owedBills: row.owedBills.map(convertBill),
-    latestBill: row.latestBill && convertBill(row.latestBill),
-    readingWindow: takesReadings ? getCurrentOrNextWindow({ startDay, endDay }, today) : null,
-    lastReadWindowStart: row.lastReadWindowStart,
-    nextVisit: row.nextVisit,
-    updatedRequest: row.updatedRequest,
-  };
-  return chooseHomePriority(facts, today);
-}
+import { loadOverdueCutoff } from '../bills/overdue-cutoff.ts';
+import { buildHome } from './build-home.ts';
+import { homeQuery } from './home-query.ts';
 
 export function addHomeRoutes(router: Router): void {
   router.addHotRead('GET /customers/:no/home', async (context) => {
-    const { services, db, today, params } = context;
-    const result = await homeQuery.execute(context, today);
-    const overdueCutoff = getOverdueCutoff(today, await services.holidayCache.getHolidays(db));
-    const defaultCustomerNo = findDefaultCustomerNo(result.linkRows, result.defaultCustomerNo);
-
-    const entries = result.linkRows.map((row) => ({
-      link: convertLinkRow(
-        { ...row, hasOwedBills: row.owedBills.length > 0 },
-        defaultCustomerNo,
-        today,
-      ),
-      priority: getPriority(row, today, overdueCutoff),
-    }));
-    const requestedEntry = entries.find(({ link }) => link.customerNo === params.no);
-    if (!requestedEntry) throw new RequestError('notLinked');
-    return {
-      priority: requestedEntry.priority,
-      unseenPaymentId: result.unseenPaymentId,
-      links: entries.map(({ link, priority }) => ({ ...link, priorityKind: priority.kind })),
-    };
+    const { today, params } = context;
+    const row = await homeQuery.execute(context, today);
+    return buildHome(row, params.no, today, await loadOverdueCutoff(context));
   });
 }
