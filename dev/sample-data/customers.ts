@@ -1,6 +1,5 @@
-import { addDays, getSeoulInstant } from '@city-gas/rules/calendar';
+import { addDays } from '@city-gas/rules/calendar';
 import { hashPassword } from '../../apps/server/src/features/accounts/passwords.ts';
-import { postLedgerEntries } from '../../apps/server/src/features/ledger/post-entries.ts';
 import { linkContract } from '../../apps/server/src/features/links/link-contract.ts';
 import type { OperationContext } from '../../apps/server/src/http/route-context.ts';
 import { buildSampleBills } from './bills.ts';
@@ -10,9 +9,8 @@ import {
   type SampleHousehold,
   sampleHouseholds,
 } from './households.ts';
+import { neighbours } from './neighbours.ts';
 import { buildSampleTariffs } from './tariffs.ts';
-
-const OVERPAYMENT_KRW = 20_000;
 
 async function loadHousehold({ db, today }: OperationContext, household: SampleHousehold) {
   const { customerNo, payerName, region, street, lastReadDaysAgo, unpaidBillCount } = household;
@@ -39,18 +37,6 @@ async function loadHousehold({ db, today }: OperationContext, household: SampleH
     .insertInto('bills')
     .values(bills.map((bill) => ({ ...bill, contractId, meterNo })))
     .execute();
-  const paidBills = bills.slice(0, bills.length - unpaidBillCount);
-  const overpaidBill = household === sampleHouseholds.credit ? paidBills.at(-1) : undefined;
-  await postLedgerEntries(
-    db,
-    paidBills.map((bill) => ({
-      billId: bill.id,
-      kind: 'bankCounter',
-      amountKrw: bill.amountKrw + (bill === overpaidBill ? OVERPAYMENT_KRW : 0),
-      reference: `R-${bill.id}`,
-      receivedAt: getSeoulInstant(addDays(bill.usageEndsOn, 9), '11:20'),
-    })),
-  );
 }
 
 export function findSampleContract({ db }: OperationContext, { customerNo }: SampleHousehold) {
@@ -61,8 +47,20 @@ export function findSampleContract({ db }: OperationContext, { customerNo }: Sam
     .executeTakeFirstOrThrow();
 }
 
+/** Selects the link of the household's payer, if the payer has an account. */
+export function selectPayerLink({ db }: OperationContext, household: SampleHousehold) {
+  return db
+    .selectFrom('links')
+    .innerJoin('users', 'users.id', 'links.userId')
+    .select(['userId', 'contractId'])
+    .where('customerNo', '=', household.customerNo)
+    .where('users.name', '=', household.payerName);
+}
+
 export async function loadSampleCustomers(context: OperationContext): Promise<void> {
-  for (const household of Object.values(sampleHouseholds)) await loadHousehold(context, household);
+  for (const household of [...Object.values(sampleHouseholds), ...neighbours]) {
+    await loadHousehold(context, household);
+  }
 
   const passwordHash = await hashPassword(SAMPLE_PASSWORD);
   for (const { loginId, source, name, phone, households } of sampleAccounts) {

@@ -4,8 +4,11 @@ import { submitSampleActivity } from './activity.ts';
 import { sampleCentres } from './centres.ts';
 import { loadSampleCustomers } from './customers.ts';
 import { SAMPLE_PASSWORD, sampleAccounts } from './households.ts';
+import { loadSampleLinkReport } from './link-report.ts';
+import { loadSampleMandate } from './mandate.ts';
 import { loadSampleNotices, loadSampleTerms } from './notices.ts';
-import { loadSampleOnCallList } from './reports.ts';
+import { loadSampleReceipts } from './receipts.ts';
+import { loadSampleOnCallList, loadSampleSmellReport } from './reports.ts';
 import { loadSampleRequest } from './requests.ts';
 import { loadSampleStaff } from './staff.ts';
 import { loadSampleTariffs } from './tariffs.ts';
@@ -39,9 +42,12 @@ export async function loadSampleData({ services, standIns }: DevContext): Promis
       loadSampleOnCallList,
       loadSampleTariffs,
       loadSampleCustomers,
+      loadSampleReceipts,
+      loadSampleMandate,
+      loadSampleLinkReport,
+      loadSampleSmellReport,
       loadSampleVisits,
       loadSampleRequest,
-      loadSampleOnCallList,
     ]) {
       await loadSample({ ...context, db: transaction });
     }

@@ -1,14 +1,12 @@
 import { addDays, getSeoulInstant } from '@city-gas/rules/calendar';
 import type { OperationContext } from '../../apps/server/src/http/route-context.ts';
+import { selectPayerLink } from './customers.ts';
 import { sampleHouseholds } from './households.ts';
 
 /** An instalment pledge that staff have answered, and whose author has not seen the answer. */
-export async function loadSampleRequest({ db, now, today }: OperationContext): Promise<void> {
-  const author = await db
-    .selectFrom('links')
-    .select(['userId', 'contractId'])
-    .where('customerNo', '=', sampleHouseholds.request.customerNo)
-    .executeTakeFirstOrThrow();
+export async function loadSampleRequest(context: OperationContext): Promise<void> {
+  const { db, now, today } = context;
+  const author = await selectPayerLink(context, sampleHouseholds.request).executeTakeFirstOrThrow();
   await db
     .insertInto('requests')
     .values({

@@ -24,7 +24,7 @@ test('a notice published in the console is readable signed out and offline', asy
   await expect(getVisibleText(page, /Last updated/)).toBeVisible();
 });
 
-test('sign-up opens once an admin follows the warning and publishes the terms', async ({
+test('sign-up opens once an admin follows the setup list and publishes the terms', async ({
   page,
   server,
 }) => {
@@ -32,7 +32,7 @@ test('sign-up opens once an admin follows the warning and publishes the terms', 
   await expect(getVisibleText(page, 'Sign-up is not open yet')).toBeVisible();
 
   await openConsole(page, server, 'admin');
-  await page.getByRole('link', { name: '게시하러 가기' }).click();
+  await page.getByRole('link', { name: '약관 게시' }).click();
   for (const kind of ['서비스 이용약관', '개인정보 수집·이용']) {
     await getButton(page, '새 버전 게시').click();
     await page.getByRole('combobox', { name: '종류' }).click();

@@ -1,6 +1,8 @@
 import { expect } from 'vitest';
 import { SAMPLE_PASSWORD } from '../../dev/sample-data/households.ts';
 import { loadSampleData } from '../../dev/sample-data/load.ts';
+import { createOfficeClient } from '../support/factories.ts';
+import { listOpenIncidents } from '../support/payments.ts';
 import { test } from '../support/server-test.ts';
 
 const expectedPriorities = {
@@ -33,3 +35,20 @@ test.for(['2026-09-28', '2027-01-01', '2027-02-28', '2027-03-01', '2027-03-31', 
     expect(priorities).toEqual(expectedPriorities);
   },
 );
+
+test('the sample data leaves no setup step to do', async ({ server }) => {
+  await loadSampleData(server);
+  const office = await createOfficeClient(server, 'admin');
+
+  const { setupSteps } = await office('GET /office/overview');
+
+  expect(setupSteps.filter((step) => !step.isDone)).toEqual([]);
+});
+
+test('the reconciliation reports none of the sample payments', async ({ server }) => {
+  await loadSampleData(server);
+
+  await server.runDueWork();
+
+  expect(await listOpenIncidents(server)).toEqual([]);
+});

@@ -2,6 +2,7 @@ import type { Command } from 'commander';
 import { createApiKey, listApiKeys, revokeApiKey } from '../src/features/staff/api-keys.ts';
 import { type ActorOptions, addActorOptions } from './actor-options.ts';
 import { runAuditedChange } from './audited-change.ts';
+import { CommandError } from './command-error.ts';
 import { runWithDatabase } from './database.ts';
 
 async function runCreate({ name, role }: ActorOptions): Promise<void> {
@@ -12,7 +13,16 @@ async function runCreate({ name, role }: ActorOptions): Promise<void> {
 }
 
 async function runRevoke(id: string): Promise<void> {
-  await runAuditedChange('DELETE /office/api-keys/:id', (db, now) => revokeApiKey(db, id, now));
+  await runAuditedChange('DELETE /office/api-keys/:id', async (db, now) => {
+    const apiKeys = await listApiKeys(db);
+    if (!apiKeys.some((apiKey) => apiKey.id === id)) {
+      throw new CommandError(
+        'refused',
+        `No API key has the ID ${id}. "api-key list" prints the IDs.`,
+      );
+    }
+    return revokeApiKey(db, id, now);
+  });
   console.log(`Revoked API key ${id}.`);
 }
 

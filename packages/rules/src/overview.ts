@@ -32,3 +32,23 @@ export const roleOfQueue: Record<QueueKind, StaffRole> = {
 
 /** A queue is counted no further than this, which bounds the cost of the front page. */
 export const MAX_QUEUE_COUNT = 10_000;
+
+/** What a new database needs before it can serve customers, in the order in which to enter it. */
+export const setupStepKinds = [
+  'onCall',
+  'centres',
+  'contracts',
+  'bills',
+  'tariffs',
+  'terms',
+] as const;
+export type SetupStepKind = (typeof setupStepKinds)[number];
+
+export const roleOfSetupStep: Record<SetupStepKind, StaffRole> = {
+  onCall: 'safety',
+  centres: 'dispatch',
+  contracts: 'billing',
+  bills: 'billing',
+  tariffs: 'billing',
+  terms: 'admin',
+};

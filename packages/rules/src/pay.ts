@@ -112,6 +112,7 @@ export const incidentKinds = [
   'refundMismatch',
   'unknownCharge',
   'missingCharge',
+  'reconciliationFailed',
 ] as const;
 export type IncidentKind = (typeof incidentKinds)[number];
 

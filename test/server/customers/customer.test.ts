@@ -122,3 +122,25 @@ test("a linked user's messages about another number are left out", async ({ serv
     { state: 'sent', push: null, messenger: 'failed', sms: 'delivered' },
   ]);
 });
+
+test("only a contract's own messages stay on its page after the recipient unlinks", async ({
+  server,
+}) => {
+  const office = await createOfficeClient(server, 'billing');
+  const { contract, user, params } = await createHousehold(server);
+  const message = { refId: 'a', userId: user.id, createdAt: getSeoulInstant(TODAY) };
+  await server.db
+    .insertInto('messages')
+    .values([
+      { ...message, type: 'billIssued', contractId: contract.id },
+      { ...message, type: 'paymentRefunded', contractId: null },
+    ])
+    .execute();
+  const linked = await office('GET /office/customers/:no', { params, query: {} });
+
+  await office('DELETE /office/links/:id', { params: { id: linked.links[0].id } });
+
+  const unlinked = await office('GET /office/customers/:no', { params, query: {} });
+  expect(linked.messages).toHaveLength(2);
+  expect(unlinked.messages).toMatchObject([{ type: 'billIssued', userName: '홍길동' }]);
+});

@@ -60,3 +60,23 @@ test('the second of two decisions on one report is refused', async ({ server }) 
 
   await expect(decideReport('dismissed', 1)).rejects.toMatchObject({ code: 'versionConflict' });
 });
+
+test.for([
+  ['dismissed', '2030-06-16', 1],
+  ['dismissed', '2030-07-01', 0],
+  ['removed', '2030-07-01', 1],
+] as const)(
+  'only a dismissed report is deleted, three years after the decision (%s, on %s)',
+  async ([state, date, expectedCount], { server }) => {
+    const { decideReport } = await reportStranger(server);
+    server.setSeoulTime('2027-06-16T10:00');
+    await decideReport(state, 1);
+
+    server.setSeoulTime(`${date}T10:00`);
+    await server.runDueWork();
+
+    const office = await createOfficeClient(server, 'billing');
+    const { items } = await office('GET /office/link-reports', { query: { state } });
+    expect(items).toHaveLength(expectedCount);
+  },
+);

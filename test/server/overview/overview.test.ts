@@ -1,6 +1,7 @@
 import { getSeoulInstant } from '@city-gas/rules/calendar';
 import { expect } from 'vitest';
 import type { LedgerKind } from '../../../apps/server/src/db/schema.ts';
+import { sampleCentres } from '../../../dev/sample-data/centres.ts';
 import { createBill, createContract, createOfficeClient } from '../../support/factories.ts';
 import { test } from '../../support/server-test.ts';
 import { type TestServer, TODAY } from '../../support/test-server.ts';
@@ -113,4 +114,28 @@ test('merging partial sums keeps a total beyond 32 bits', async ({ server }) => 
   expect(
     await server.db.selectFrom('collectionTotals').select(['date', 'amountKrw']).execute(),
   ).toEqual([{ date: TODAY, amountKrw: 4_000_000_000 }]);
+});
+
+test('an empty database has every setup step left to do', async ({ server }) => {
+  const office = await createOfficeClient(server, 'admin');
+
+  const { setupSteps } = await office('GET /office/overview');
+
+  expect(setupSteps.filter((step) => !step.isDone).map((step) => step.kind)).toEqual([
+    'onCall',
+    'centres',
+    'contracts',
+    'bills',
+    'tariffs',
+    'terms',
+  ]);
+});
+
+test('the centres are not set up while an area has none', async ({ server }) => {
+  const office = await createOfficeClient(server, 'dispatch');
+  await server.db.insertInto('centres').values(sampleCentres.slice(1)).execute();
+
+  const { setupSteps } = await office('GET /office/overview');
+
+  expect(setupSteps).toEqual([{ kind: 'centres', isDone: false }]);
 });

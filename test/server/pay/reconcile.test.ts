@@ -20,6 +20,16 @@ async function createApprovedPayment(server: TestServer) {
   return { payment, gateway, session };
 }
 
+/** Runs the hourly reconciliation `runCount` times while the gateway cannot list its charges. */
+async function failReconciliation(server: TestServer, runCount: number) {
+  const listCharges = vi.spyOn(server.standIns.paymentGateway, 'listCharges');
+  listCharges.mockImplementation(() => {
+    throw new Error('HTTP 503');
+  });
+  for (let runIndex = 0; runIndex < runCount; runIndex += 1) await runWorkAfter(server, 60);
+  return listCharges;
+}
+
 test('matching records open no incident', async ({ server }) => {
   await createApprovedPayment(server);
 
@@ -100,4 +110,36 @@ test('the second staff member to resolve an incident is told of the conflict', a
 
   expect(await resolveIncident('First')).toMatchObject({ state: 'resolved', note: 'First' });
   await expect(resolveIncident('Second')).rejects.toMatchObject({ code: 'versionConflict' });
+});
+
+test('a reconciliation that fails twice opens no incident', async ({ server }) => {
+  await failReconciliation(server, 2);
+
+  expect(await listOpenIncidents(server)).toEqual([]);
+});
+
+test('a reconciliation that keeps failing is reported once', async ({ server }) => {
+  await failReconciliation(server, 4);
+
+  expect(await listOpenIncidents(server)).toMatchObject([
+    { kind: 'reconciliationFailed', unreconciledDate: '2026-06-15', orderId: null },
+  ]);
+});
+
+test('a successful retry on a later day resolves a failed reconciliation', async ({ server }) => {
+  const listCharges = await failReconciliation(server, 3);
+  listCharges.mockRestore();
+
+  await runWorkAfter(server, 2 * DAY_MINUTES);
+
+  expect(await listOpenIncidents(server)).toEqual([]);
+});
+
+test('a date that is too old to retry stays reported', async ({ server }) => {
+  const listCharges = await failReconciliation(server, 3);
+  listCharges.mockRestore();
+
+  await runWorkAfter(server, 7 * DAY_MINUTES);
+
+  expect(await listOpenIncidents(server)).toMatchObject([{ unreconciledDate: '2026-06-15' }]);
 });

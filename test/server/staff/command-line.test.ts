@@ -17,6 +17,11 @@ async function completeSetup(server: TestServer, commandOutput: string) {
   });
 }
 
+async function createApiKey(server: TestServer) {
+  const admin = await createStaffMember(server, 'admin');
+  return admin.api('POST /office/api-keys', { body: { name: 'ERP', role: 'billing' } });
+}
+
 test('the first admin is made on the command line', async ({ server }) => {
   const output = await runCommand(server, 'staff add jiwon --name 한지원 --role admin');
 
@@ -35,4 +40,40 @@ test('creating an API key prints only its token', async ({ server }) => {
   const token = await runCommand(server, 'api-key create --name ERP --role billing');
 
   expect(await server.createClient(token)('GET /office/session')).toMatchObject({ name: 'ERP' });
+});
+
+test('the staff list shows each member with their role', async ({ server }) => {
+  const { loginId } = await createStaffMember(server, 'dispatch');
+
+  const output = await runCommand(server, 'staff list');
+
+  expect(output).toMatch(new RegExp(`${loginId}.+김담당.+dispatch`));
+});
+
+test('the API key list shows the ID of a key and not its token', async ({ server }) => {
+  const { id, token } = await createApiKey(server);
+
+  const output = await runCommand(server, 'api-key list');
+
+  expect(output).toMatch(new RegExp(`${id}.+ERP.+billing`));
+  expect(output).not.toContain(token);
+});
+
+test('an API key that is revoked on the command line is refused', async ({ server }) => {
+  const { id, token } = await createApiKey(server);
+
+  await runCommand(server, `api-key revoke ${id}`);
+
+  await expect(server.createClient(token)('GET /office/session')).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
+});
+
+test('revoking an API key by its name says which argument is expected', async ({ server }) => {
+  await createApiKey(server);
+
+  await expect(runCommand(server, 'api-key revoke ERP')).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('No API key has the ID ERP.'),
+  });
 });

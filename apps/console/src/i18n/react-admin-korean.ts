@@ -36,20 +36,20 @@ export const koreanMessages = {
     boolean: { true: '예', false: '아니요' },
     input: {
       file: {
-        upload_several: '파일을 끌어다 놓거나 눌러서 선택하세요.',
-        upload_single: '파일을 끌어다 놓거나 눌러서 선택하세요.',
+        upload_several: '파일을 끌어다 놓거나 눌러서 선택해 주세요.',
+        upload_single: '파일을 끌어다 놓거나 눌러서 선택해 주세요.',
       },
       password: { toggle_hidden: '비밀번호 보기', toggle_visible: '비밀번호 숨기기' },
     },
     message: {
-      are_you_sure: '계속할까요?',
-      clear_array_input: '목록을 모두 지울까요?',
+      are_you_sure: '계속하시겠습니까?',
+      clear_array_input: '목록을 모두 지우시겠습니까?',
       details: '자세히',
       error: '화면에 오류가 생겼습니다. 새로 고침한 뒤 다시 시도해 주세요.',
       invalid_form: '입력한 내용을 확인해 주세요.',
       loading: '잠시만 기다려 주세요',
       placeholder_data_warning: '연결이 끊겨 최신 내용을 불러오지 못했습니다.',
-      unsaved_changes: '저장하지 않은 내용이 있습니다. 나갈까요?',
+      unsaved_changes: '저장하지 않은 내용이 있습니다. 나가시겠습니까?',
     },
     navigation: { skip_nav: '본문으로 건너뛰기' },
     notification: {

@@ -1,4 +1,4 @@
-import { MAX_QUEUE_COUNT, queueKinds } from '@city-gas/rules/overview';
+import { MAX_QUEUE_COUNT, queueKinds, setupStepKinds } from '@city-gas/rules/overview';
 import { staffRoles } from '@city-gas/rules/staff';
 import { z } from 'zod';
 import type { EndpointTable, ErrorTable } from '../endpoint.ts';
@@ -10,6 +10,9 @@ const queueSummary = z.object({
   longestWaitSeconds: z.int().nullable(),
 });
 export type QueueSummary = z.infer<typeof queueSummary>;
+
+const setupStep = z.object({ kind: z.enum(setupStepKinds), isDone: z.boolean() });
+export type SetupStep = z.infer<typeof setupStep>;
 
 const collectionDay = z.object({
   date: calendarDate,
@@ -24,10 +27,11 @@ export const errors = {} satisfies ErrorTable;
 
 export const endpoints = {
   'GET /office/overview': {
-    summary: "Get what waits in each queue of the caller's role",
+    summary: "Get the setup steps and the waiting items of the caller's role",
     access: staffRoles,
     response: z.object({
       today: calendarDate,
+      setupSteps: z.array(setupStep),
       queues: z.array(queueSummary),
     }),
     isAudited: false,

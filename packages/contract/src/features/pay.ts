@@ -11,6 +11,7 @@ import { z } from 'zod';
 import type { EndpointTable, ErrorTable } from '../endpoint.ts';
 import {
   amountKrw,
+  calendarDate,
   createTextInput,
   emptyResponse,
   householdParams,
@@ -63,10 +64,13 @@ const incident = z.object({
   kind: z.enum(incidentKinds),
   state: z.enum(incidentStates),
   version,
-  orderId: z.string(),
+  orderId: z.string().nullable(),
+  unreconciledDate: calendarDate
+    .nullable()
+    .describe('Set instead of `orderId` for `reconciliationFailed`'),
   customerNo: z.string().nullable(),
   receiptNo: z.string().nullable(),
-  expectedKrw: amountKrw,
+  expectedKrw: amountKrw.nullable(),
   gatewayKrw: amountKrw.nullable(),
   note: z.string().nullable(),
   createdAt: instant,

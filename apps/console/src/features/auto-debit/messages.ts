@@ -30,7 +30,7 @@ export const messages = defineMessages({
     rejectionReason: '반려 사유',
     rejected: '신청을 반려했습니다.',
     cancel: '해지',
-    cancelTitle: '자동이체를 해지할까요?',
+    cancelTitle: '자동이체를 해지하시겠습니까?',
     cancelDescription: '출금 예정이던 요금은 고객이 직접 납부해야 합니다.',
     cancelled: '자동이체를 해지했습니다.',
   },

@@ -35,7 +35,7 @@ export const messages = defineMessages({
     actions: '작업',
     noLinks: '이 계약을 앱에 연결한 회원이 없습니다.',
     removeLink: '연결 해제',
-    removeLinkTitle: (name: string) => `${name} 님의 연결을 해제할까요?`,
+    removeLinkTitle: (name: string) => `${name} 님의 연결을 해제하시겠습니까?`,
     removeLinkDescription:
       '앱에서 이 고객번호의 요금과 예약을 더 이상 볼 수 없고, 알림도 받지 않습니다.',
     linkRemoved: '연결을 해제했습니다.',

@@ -6,7 +6,7 @@ export const outboxMessages = defineMessages({
     type: '내용',
     recipient: '받는 사람',
     result: '결과',
-    scope: '지금 연결되어 있는 회원에게 최근 90일 동안 보낸 알림입니다.',
+    scope: '최근 90일 동안 보낸 알림입니다. 탈퇴한 회원의 알림은 남지 않습니다.',
     channels: { push: '푸시', messenger: '알림톡', sms: '문자' },
     channelStatuses: {
       delivered: '전달됨',
@@ -48,7 +48,7 @@ export const outboxMessages = defineMessages({
     type: 'Message',
     recipient: 'Recipient',
     result: 'Result',
-    scope: 'Messages of the last 90 days to the users who are linked now.',
+    scope: 'Messages of the last 90 days. Those to a deleted account are not kept.',
     channels: { push: 'Push', messenger: 'Messenger', sms: 'Text' },
     channelStatuses: {
       delivered: 'Delivered',

@@ -3,7 +3,7 @@ import { defineMessages } from '../../i18n/messages.ts';
 export const messages = defineMessages({
   ko: {
     title: '연결 신고',
-    description: '가족이 모르는 사람이라고 신고한 연결입니다. 납부자에게 확인한 뒤 처리하세요.',
+    description: '가족이 모르는 사람이라고 신고한 연결입니다. 납부자에게 확인한 뒤 처리해 주세요.',
     empty: '신고가 없습니다.',
     states: { received: '접수', removed: '해제·차단', dismissed: '문제없음' },
     createdAt: '신고 일시',
@@ -12,7 +12,7 @@ export const messages = defineMessages({
     reporter: '신고한 사용자',
     actions: '처리',
     remove: '해제하고 차단',
-    removeTitle: '연결을 해제할까요?',
+    removeTitle: '연결을 해제하시겠습니까?',
     removeDescription: '이 사용자는 신고를 문제없음으로 바꾸기 전까지 다시 연결할 수 없습니다.',
     removed: '연결을 해제했습니다.',
     dismiss: '문제없음',

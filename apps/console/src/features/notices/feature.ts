@@ -1,7 +1,6 @@
 import CampaignIcon from '@mui/icons-material/CampaignOutlined';
 import GavelIcon from '@mui/icons-material/GavelOutlined';
 import type { ConsoleFeature } from '../../feature.ts';
-import { MissingTermsBanner } from './missing-terms-banner.tsx';
 import { NoticesPage } from './notices-page.tsx';
 import { TermsDetailPage, TermsListPage } from './terms-pages.tsx';
 
@@ -21,10 +20,9 @@ export const noticesFeature: ConsoleFeature = {
     },
     { path: '/terms/:id', roles: ['admin'], component: TermsDetailPage },
   ],
-  banner: { roles: ['admin'], component: MissingTermsBanner },
   errors: {
     effectiveDateInPast: {
-      ko: '오늘 또는 그 뒤의 날짜를 고르세요.',
+      ko: '오늘 또는 그 뒤의 날짜를 골라 주세요.',
       en: 'Choose today or a later date.',
     },
   },

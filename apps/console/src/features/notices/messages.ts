@@ -26,13 +26,13 @@ export const messages = defineMessages({
       save: '저장',
       saved: '공지를 수정했습니다.',
       remove: '삭제',
-      removeTitle: '이 공지를 삭제할까요?',
+      removeTitle: '이 공지를 삭제하시겠습니까?',
       removed: '공지를 삭제했습니다.',
     },
     terms: {
       title: '약관',
       description:
-        '고객의 동의는 버전별로 기록됩니다. 게시한 버전은 고칠 수 없으니 새 버전을 게시하세요.',
+        '고객의 동의는 버전별로 기록됩니다. 게시한 버전은 고칠 수 없으니 새 버전을 게시해 주세요.',
       empty: '게시된 약관이 없습니다.',
       kind: '종류',
       kinds: {
@@ -50,7 +50,6 @@ export const messages = defineMessages({
       published: '약관을 게시했습니다.',
       missing: (kinds: string) =>
         `시행 중인 약관이 없습니다: ${kinds}. 게시할 때까지 해당 약관이 필요한 회원가입과 자동이체 신청을 받을 수 없습니다.`,
-      open: '게시하러 가기',
     },
   },
   en: {
@@ -104,7 +103,6 @@ export const messages = defineMessages({
       published: 'The terms were published.',
       missing: (kinds: string) =>
         `Not in force: ${kinds}. Sign-ups and auto-debit applications that need them are refused until they are published.`,
-      open: 'Publish them',
     },
   },
 });

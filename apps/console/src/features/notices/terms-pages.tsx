@@ -10,6 +10,7 @@ import { QueryView } from '../../ui/query-view.tsx';
 import { StateBadge } from '../../ui/state-badge.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { messages } from './messages.ts';
+import { MissingTermsAlert } from './missing-terms-alert.tsx';
 import { PublishTermsButton } from './publish-terms-button.tsx';
 
 const statusTones = { upcoming: 'warning', current: 'success', superseded: 'neutral' } as const;
@@ -32,6 +33,7 @@ export function TermsListPage() {
   const format = useFormat();
   return (
     <Page title={t.terms.title} description={t.terms.description} actions={<PublishTermsButton />}>
+      <MissingTermsAlert />
       <PagedList
         endpoint="GET /office/terms"
         emptyText={t.terms.empty}

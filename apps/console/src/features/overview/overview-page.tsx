@@ -7,6 +7,7 @@ import { useFormat } from '../../ui/use-format.ts';
 import { CollectionsSection } from './collections-section.tsx';
 import { messages } from './messages.ts';
 import { QueuesSection } from './queues-section.tsx';
+import { SetupSection } from './setup-section.tsx';
 
 const REFETCH_INTERVAL_MS = 15_000;
 
@@ -19,8 +20,9 @@ export function OverviewPage() {
   return (
     <Page title={t.title} description={query.data && format.dateWithWeekday(query.data.today)}>
       <QueryView query={query}>
-        {({ today, queues }) => (
+        {({ today, setupSteps, queues }) => (
           <>
+            <SetupSection steps={setupSteps} />
             <QueuesSection queues={queues} />
             {canSeeCollections && <CollectionsSection today={today} />}
           </>

@@ -12,12 +12,16 @@ import { messages } from './messages.ts';
 
 function ProblemCell({ incident }: { incident: PaymentIncident }) {
   const t = useMessages(messages);
+  const format = useFormat();
   const { name, advice } = t.kinds[incident.kind];
   return (
     <>
       <strong>{name}</strong>
       <div>{advice}</div>
-      <SecondaryText>{t.order(incident.orderId)}</SecondaryText>
+      {incident.unreconciledDate && (
+        <SecondaryText>{t.paymentsOf(format.date(incident.unreconciledDate))}</SecondaryText>
+      )}
+      {incident.orderId && <SecondaryText>{t.order(incident.orderId)}</SecondaryText>}
       {incident.receiptNo && <SecondaryText>{t.receipt(incident.receiptNo)}</SecondaryText>}
     </>
   );
@@ -72,18 +76,17 @@ export function IncidentsPage() {
           { label: t.problem, render: (incident) => <ProblemCell incident={incident} /> },
           {
             label: t.customer,
-            render: ({ customerNo }) =>
-              customerNo ? <CustomerLink customerNo={customerNo} /> : '–',
+            render: ({ customerNo }) => customerNo && <CustomerLink customerNo={customerNo} />,
           },
           {
             label: t.ourAmount,
             align: 'right',
-            render: ({ expectedKrw }) => format.won(expectedKrw),
+            render: ({ expectedKrw }) => (expectedKrw === null ? null : format.won(expectedKrw)),
           },
           {
             label: t.gatewayAmount,
             align: 'right',
-            render: ({ gatewayKrw }) => (gatewayKrw === null ? '–' : format.won(gatewayKrw)),
+            render: ({ gatewayKrw }) => (gatewayKrw === null ? null : format.won(gatewayKrw)),
           },
           { label: t.resolution, render: (incident) => <ResolutionCell incident={incident} /> },
         ]}

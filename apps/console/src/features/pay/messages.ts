@@ -10,6 +10,7 @@ export const messages = defineMessages({
     problem: '내용',
     customer: '고객',
     order: (orderId: string) => `주문번호 ${orderId}`,
+    paymentsOf: (date: string) => `${date} 결제분`,
     receipt: (receiptNo: string) => `영수증 ${receiptNo}`,
     ourAmount: '자사 기록',
     gatewayAmount: '대행사 기록',
@@ -23,31 +24,36 @@ export const messages = defineMessages({
     kinds: {
       gatewayUnreachable: {
         name: '결제 결과 미확인',
-        advice: '1분마다 다시 확인합니다. 계속되면 결제대행사에 문의하세요.',
+        advice: '1분마다 다시 확인합니다. 계속되면 결제대행사에 문의해 주세요.',
       },
       refundDelayed: {
         name: '환불 지연',
-        advice: '1분마다 다시 요청합니다. 따로 환불하지 마세요.',
+        advice: '1분마다 다시 요청합니다. 따로 환불하지 말아 주세요.',
       },
       refundRefused: {
         name: '환불 거절',
-        advice: '과오납금으로 남겼습니다. 고객에게 환불 신청을 안내하세요.',
+        advice: '과오납금으로 남겼습니다. 고객에게 환불 신청을 안내해 주세요.',
       },
       amountMismatch: {
         name: '결제 금액 불일치',
-        advice: '결제대행사 관리자 화면에서 결제와 환불 내역을 확인하세요.',
+        advice: '결제대행사 관리자 화면에서 결제와 환불 내역을 확인해 주세요.',
       },
       refundMismatch: {
         name: '환불 금액 불일치',
-        advice: '결제대행사에서 직접 취소한 건이면 수납 취소를 가져오기로 반영하세요.',
+        advice: '결제대행사에서 직접 취소한 건이면 수납 취소를 가져오기로 반영해 주세요.',
       },
       unknownCharge: {
         name: '기록에 없는 결제',
-        advice: '결제대행사 관리자 화면에서 주문번호를 찾아 출처를 확인하세요.',
+        advice: '결제대행사 관리자 화면에서 주문번호를 찾아 출처를 확인해 주세요.',
+      },
+      reconciliationFailed: {
+        name: '일일 대사 실패',
+        advice:
+          '7일 동안 매시간 다시 시도합니다. 계속되면 결제대행사에 문의하고, 그날의 결제 내역을 내보내어 직접 대조해 주세요.',
       },
       missingCharge: {
         name: '대행사에 없는 결제',
-        advice: '결제대행사에 문의하고, 입금이 없으면 수납 취소를 가져오기로 반영하세요.',
+        advice: '결제대행사에 문의하고, 입금이 없으면 수납 취소를 가져오기로 반영해 주세요.',
       },
     },
   },
@@ -61,6 +67,7 @@ export const messages = defineMessages({
     problem: 'Problem',
     customer: 'Customer',
     order: (orderId) => `Order ${orderId}`,
+    paymentsOf: (date) => `Payments of ${date}`,
     receipt: (receiptNo) => `Receipt ${receiptNo}`,
     ourAmount: 'Our record',
     gatewayAmount: 'Gateway',
@@ -95,6 +102,11 @@ export const messages = defineMessages({
       unknownCharge: {
         name: 'Unknown charge',
         advice: "Look up the order in the gateway's dashboard to find its source.",
+      },
+      reconciliationFailed: {
+        name: 'Daily reconciliation failed',
+        advice:
+          "It is retried hourly for 7 days. If this lasts, contact the gateway and compare that day's export by hand.",
       },
       missingCharge: {
         name: 'No charge at the gateway',

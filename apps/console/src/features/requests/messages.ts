@@ -18,7 +18,7 @@ export const messages = defineMessages({
     account: '환불 계좌',
     holderName: '예금주',
     holderMismatch: '예금주와 납부자명이 다릅니다. 송금 전에 관계를 확인해 주세요.',
-    creditTooLow: '과오납 잔액이 신청 금액보다 적어 완료할 수 없습니다. 아직 송금하지 마세요.',
+    creditTooLow: '과오납 잔액이 신청 금액보다 적어 완료할 수 없습니다. 아직 송금하지 말아 주세요.',
     plan: '납부 계획',
     planText: (count: number, day: number) => `${count}회, 매월 ${day}일`,
     firstInstalment: '첫 회',

@@ -14,7 +14,8 @@ export const credentialMessages = defineMessages({
     setupGreeting: (name: string, loginId: string) => `${name} 님의 아이디는 ${loginId}입니다.`,
     choosePassword: '1. 비밀번호 정하기',
     enrolAuthenticator: '2. 인증 앱 등록하기',
-    enrolHint: '휴대전화의 인증 앱(Google OTP 등)으로 QR 코드를 찍거나, 설정 키를 직접 입력하세요.',
+    enrolHint:
+      '휴대전화의 인증 앱(Google OTP 등)으로 QR 코드를 찍거나, 설정 키를 직접 입력해 주세요.',
     qrCode: '인증 앱 등록용 QR 코드',
     totpKey: '설정 키',
     completeSetup: '설정 마치고 시작하기',

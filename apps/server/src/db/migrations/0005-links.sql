@@ -22,7 +22,8 @@ create table link_reports (
   reporter_id uuid references users on delete set null,
   state link_report_state not null default 'received',
   version integer not null default 1,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  decided_at timestamptz
 );
 create unique index on link_reports (reported_user_id, contract_id) where state <> 'dismissed';
 create index on link_reports (reported_user_id);

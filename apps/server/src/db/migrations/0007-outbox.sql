@@ -26,6 +26,7 @@ create table messages (
   unique nulls not distinct (user_id, ref_id, type, occurrence, phone),
   check ((user_id is null) <> (phone is null))
 ) with (fillfactor = 45);
+create index on messages (contract_id) where contract_id is not null;
 create index on messages using brin (created_at) with (autosummarize = on);
 
 create function delete_user_messages() returns trigger language plpgsql as $$

@@ -68,7 +68,7 @@ create index on payment_refunds (refunded_at);
 
 create type payment_incident_kind as enum (
   'gatewayUnreachable', 'refundDelayed', 'refundRefused',
-  'amountMismatch', 'refundMismatch', 'unknownCharge', 'missingCharge'
+  'amountMismatch', 'refundMismatch', 'unknownCharge', 'missingCharge', 'reconciliationFailed'
 );
 create type payment_incident_state as enum ('open', 'resolved');
 
@@ -76,22 +76,26 @@ create table payment_incidents (
   id uuid primary key default gen_random_uuid(),
   kind payment_incident_kind not null,
   -- The order's ID at the gateway. It equals `payment_id`, except that an unknown charge has none.
-  order_id text not null,
+  order_id text,
   payment_id uuid references payments,
-  expected_krw integer not null,
+  expected_krw integer,
   gateway_krw integer,
+  -- A failed reconciliation concerns a whole date instead of an order.
+  unreconciled_date date,
   state payment_incident_state not null default 'open',
   version integer not null default 1,
   note text,
   created_at timestamptz not null,
-  resolved_at timestamptz
+  resolved_at timestamptz,
+  check ((order_id is null) <> (unreconciled_date is null))
 );
 create unique index on payment_incidents (order_id, kind) where state = 'open';
 create index on payment_incidents (state, created_at, id);
 create index on payment_incidents (created_at, id);
 
--- The Seoul dates whose charges have been compared with the gateway's.
+-- The comparison of each Seoul date's charges with the gateway's.
 create table reconciliations (
   date date primary key,
-  completed_at timestamptz not null
+  failure_count integer not null default 0,
+  completed_at timestamptz
 );

@@ -47,12 +47,21 @@ export async function listRequests(db: Database, contractId: number) {
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
 
-/** Messages are indexed by recipient, so they are found through the contract's current links. */
+/** Lists the contract's messages to anyone, and its linked users' messages that have no contract. */
 export async function listMessages(db: Database, contractId: number) {
-  const rows = await db
+  const contractMessages = db
+    .selectFrom('messages')
+    .selectAll()
+    .where('contractId', '=', contractId);
+  const accountMessages = db
     .selectFrom('links')
-    .innerJoin('users', 'users.id', 'links.userId')
     .innerJoin('messages', 'messages.userId', 'links.userId')
+    .selectAll('messages')
+    .where('links.contractId', '=', contractId)
+    .where('messages.contractId', 'is', null);
+  const rows = await db
+    .selectFrom(contractMessages.unionAll(accountMessages).as('messages'))
+    .innerJoin('users', 'users.id', 'messages.userId')
     .select([
       'messages.id',
       'messages.type',
@@ -64,8 +73,6 @@ export async function listMessages(db: Database, contractId: number) {
       'messages.createdAt',
       'users.name as userName',
     ])
-    .where('links.contractId', '=', contractId)
-    .where((eb) => eb('messages.contractId', '=', contractId).or('messages.contractId', 'is', null))
     .orderBy('messages.createdAt', 'desc')
     .orderBy('messages.id', 'desc')
     .$narrowType<{ type: MessageType }>()

@@ -27,7 +27,7 @@ export function addLinkOfficeRoutes(router: Router): void {
     };
   });
 
-  router.add('PATCH /office/link-reports/:id', async ({ db, params, body }) => {
+  router.add('PATCH /office/link-reports/:id', async ({ db, now, params, body }) => {
     const report = await db
       .selectFrom('linkReports')
       .innerJoin('contracts', 'contracts.id', 'linkReports.contractId')
@@ -38,7 +38,7 @@ export function addLinkOfficeRoutes(router: Router): void {
     enforceVerdict(checkDecision(linkReportTransitions, report, body));
     await db
       .updateTable('linkReports')
-      .set({ state: body.state, version: report.version + 1 })
+      .set({ state: body.state, version: report.version + 1, decidedAt: now })
       .where('id', '=', params.id)
       .execute();
     if (body.state === 'removed') {

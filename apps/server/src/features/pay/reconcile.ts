@@ -4,6 +4,10 @@ import type { Database } from '../../db/connection.ts';
 import type { OperationContext } from '../../http/route-context.ts';
 import type { GatewayCharge } from '../../ports/payment-gateway.ts';
 import { type NewIncident, openIncident } from './incidents.ts';
+import {
+  recordReconciliationFailure,
+  recordReconciliationSuccess,
+} from './reconciliation-results.ts';
 import { isPaymentId, settlePayment } from './settle.ts';
 
 function selectRecords(db: Database) {
@@ -93,11 +97,6 @@ async function reconcileDate(context: OperationContext, date: CalendarDate): Pro
       now,
     );
   }
-  await db
-    .insertInto('reconciliations')
-    .values({ date, completedAt: now })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
 }
 
 /** After a longer outage, older dates are skipped. */
@@ -108,17 +107,22 @@ export async function reconcilePayments(context: OperationContext): Promise<void
   const { services, db, today } = context;
   const latest = await db
     .selectFrom('reconciliations')
-    .select('date')
+    .select(['date', 'completedAt'])
     .orderBy('date', 'desc')
     .limit(1)
     .executeTakeFirst();
-  const latestDate = latest?.date ?? addDays(today, -2);
+  const firstDate = latest ? addDays(latest.date, latest.completedAt ? 1 : 0) : addDays(today, -1);
   const dates = Array.from({ length: MAX_BACKLOG_DAYS }, (_, index) =>
     addDays(today, index - MAX_BACKLOG_DAYS),
-  );
-  try {
-    for (const date of dates) if (date > latestDate) await reconcileDate(context, date);
-  } catch (error) {
-    services.log.error({ err: error }, 'Payment reconciliation failed');
+  ).filter((date) => date >= firstDate);
+  for (const date of dates) {
+    try {
+      await reconcileDate(context, date);
+    } catch (error) {
+      services.log.error({ err: error, date }, 'Payment reconciliation failed');
+      await recordReconciliationFailure(context, date);
+      return;
+    }
+    await recordReconciliationSuccess(context, date);
   }
 }

@@ -2,11 +2,10 @@ import { termsKinds } from '@city-gas/rules/notices';
 import { Alert } from '@mui/material';
 import { useApiQuery } from '../../api/hooks.ts';
 import { useMessages } from '../../i18n/messages.ts';
-import { PageLink } from '../../ui/fields.tsx';
 import { messages } from './messages.ts';
 
 /** A new database has no terms, and customers cannot sign up until an admin publishes them. */
-export function MissingTermsBanner() {
+export function MissingTermsAlert() {
   const t = useMessages(messages).terms;
   const { data } = useApiQuery('GET /terms/current', {});
   if (!data) return null;
@@ -15,9 +14,8 @@ export function MissingTermsBanner() {
   );
   if (missingKinds.length === 0) return null;
   return (
-    <Alert severity="warning" role="note" square sx={{ displayPrint: 'none' }}>
-      {t.missing(missingKinds.map((kind) => t.kinds[kind]).join(', '))}{' '}
-      <PageLink to="/terms">{t.open}</PageLink>
+    <Alert severity="warning" role="note">
+      {t.missing(missingKinds.map((kind) => t.kinds[kind]).join(', '))}
     </Alert>
   );
 }
