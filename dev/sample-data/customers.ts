@@ -13,7 +13,7 @@ import { neighbours } from './neighbours.ts';
 import { buildSampleTariffs } from './tariffs.ts';
 
 async function loadHousehold({ db, today }: OperationContext, household: SampleHousehold) {
-  const { customerNo, payerName, region, street, lastReadDaysAgo, unpaidBillCount } = household;
+  const { customerNo, payerName, region, street, lastReadDaysAgo } = household;
   const lastReadOn = addDays(today, -lastReadDaysAgo);
   const meterNo = `G4-${customerNo.slice(-6)}`;
   const { id: contractId } = await db

@@ -18,22 +18,17 @@ import { tariffsFeature } from './features/tariffs/feature.ts';
 import { visitsFeature } from './features/visits/feature.ts';
 
 /** In menu order. */
-export const features: ConsoleFeature[] = [
-  overviewFeature,
-  customersFeature,
-  reportsFeature,
-  visitsFeature,
-  centresFeature,
-  readingsFeature,
-  autoDebitFeature,
-  requestsFeature,
-  payFeature,
-  linksFeature,
-  contractsFeature,
-  importsFeature,
-  exportsFeature,
-  tariffsFeature,
-  holidaysFeature,
-  noticesFeature,
-  staffFeature,
-];
+export const menuGroups = [
+  { name: 'general', features: [overviewFeature, customersFeature] },
+  { name: 'safety', features: [reportsFeature] },
+  { name: 'dispatch', features: [visitsFeature] },
+  {
+    name: 'billing',
+    features: [readingsFeature, autoDebitFeature, requestsFeature, payFeature, linksFeature],
+  },
+  { name: 'data', features: [importsFeature, exportsFeature, contractsFeature] },
+  { name: 'settings', features: [noticesFeature, centresFeature, holidaysFeature, tariffsFeature] },
+  { name: 'access', features: [staffFeature] },
+] as const;
+
+export const features: ConsoleFeature[] = menuGroups.flatMap((group) => group.features);

@@ -80,3 +80,13 @@ test.for([
     expect(items).toHaveLength(expectedCount);
   },
 );
+
+test('the list of reports with no state filter includes decided ones', async ({ server }) => {
+  const { decideReport } = await reportStranger(server);
+  await decideReport('dismissed', 1);
+  const office = await createOfficeClient(server, 'billing');
+
+  const { items } = await office('GET /office/link-reports', { query: {} });
+
+  expect(items).toMatchObject([{ state: 'dismissed' }]);
+});

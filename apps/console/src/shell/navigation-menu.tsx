@@ -1,22 +1,12 @@
-import { isRoleAllowed, type StaffRole, staffRoles } from '@city-gas/rules/staff';
+import { isRoleAllowed, type StaffRole } from '@city-gas/rules/staff';
 import { Box, ListItemButton, Typography } from '@mui/material';
-import { Fragment } from 'react';
 import { NavLink } from 'react-router-dom';
 import type { ConsolePage } from '../feature.ts';
-import { features } from '../features.ts';
+import { menuGroups } from '../features.ts';
 import { useLanguage, useMessages } from '../i18n/messages.ts';
 import { useColors } from '../ui/colors.ts';
 import { FACEPLATE_HEIGHT } from './faceplate.tsx';
 import { messages } from './messages.ts';
-
-const menuGroups = ['general', 'safety', 'dispatch', 'billing', 'admin'] as const;
-
-/** An admin sees each page under the first of its roles. */
-function getMenuGroup(page: ConsolePage, ownRole: StaffRole) {
-  const isOpenToAll = staffRoles.every((role) => isRoleAllowed(role, page.roles));
-  if (isOpenToAll) return 'general';
-  return ownRole === 'admin' ? page.roles[0] : ownRole;
-}
 
 function MenuLink({
   path,
@@ -33,7 +23,7 @@ function MenuLink({
         flex: 'none',
         gap: 1.25,
         px: 1.25,
-        py: 0.625,
+        py: 0.5,
         borderRadius: 1,
         color: colors.textMuted,
         '& svg': { fontSize: 20 },
@@ -46,13 +36,36 @@ function MenuLink({
   );
 }
 
+function MenuGroup({ group, role }: { group: (typeof menuGroups)[number]; role: StaffRole }) {
+  const t = useMessages(messages);
+  const pages = group.features
+    .flatMap((feature) => feature.pages ?? [])
+    .filter((page) => page.menu && isRoleAllowed(role, page.roles));
+  if (pages.length === 0) return null;
+  return (
+    <>
+      {group.name !== 'general' && (
+        <Typography
+          variant="caption"
+          sx={{
+            display: { xs: 'none', md: 'block' },
+            px: 1.25,
+            pt: 1.5,
+            pb: 0.25,
+            fontWeight: 700,
+          }}
+        >
+          {t.menuGroups[group.name]}
+        </Typography>
+      )}
+      {pages.map(({ path, menu }) => menu && <MenuLink key={path} path={path} {...menu} />)}
+    </>
+  );
+}
+
 export function NavigationMenu({ role }: { role: StaffRole }) {
   const t = useMessages(messages);
   const colors = useColors();
-  const pages = features
-    .flatMap((feature) => feature.pages ?? [])
-    .filter((page) => page.menu && isRoleAllowed(role, page.roles));
-  const pagesByGroup = Map.groupBy(pages, (page) => getMenuGroup(page, role));
 
   return (
     <Box
@@ -72,29 +85,9 @@ export function NavigationMenu({ role }: { role: StaffRole }) {
         bgcolor: colors.surface,
       }}
     >
-      {menuGroups
-        .filter((group) => pagesByGroup.has(group))
-        .map((group) => (
-          <Fragment key={group}>
-            {group !== 'general' && (
-              <Typography
-                variant="caption"
-                sx={{
-                  display: { xs: 'none', md: 'block' },
-                  px: 1.25,
-                  pt: 1.75,
-                  pb: 0.25,
-                  fontWeight: 700,
-                }}
-              >
-                {t.menuGroups[group]}
-              </Typography>
-            )}
-            {pagesByGroup
-              .get(group)
-              ?.map(({ path, menu }) => menu && <MenuLink key={path} path={path} {...menu} />)}
-          </Fragment>
-        ))}
+      {menuGroups.map((group) => (
+        <MenuGroup key={group.name} group={group} role={role} />
+      ))}
     </Box>
   );
 }

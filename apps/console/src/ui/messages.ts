@@ -5,6 +5,7 @@ export const messages = defineMessages({
     all: '전체',
     state: '상태',
     close: '닫기',
+    backToList: '목록으로',
     retry: '다시 시도',
     loading: '불러오는 중',
     empty: '해당하는 항목이 없습니다.',
@@ -15,11 +16,14 @@ export const messages = defineMessages({
     minutes: (count: number) => (count < 1 ? '1분 미만' : `${count}분`),
     hours: (count: number) => `${count}시간`,
     days: (count: number) => `${count}일`,
+    daysOfMonth: (startDay: number, endDay: number) =>
+      `매월 ${startDay}일 ~ ${endDay < startDay ? '다음 달 ' : ''}${endDay}일`,
   },
   en: {
     all: 'All',
     state: 'State',
     close: 'Close',
+    backToList: 'Back to the list',
     retry: 'Try again',
     loading: 'Loading',
     empty: 'There is nothing here.',
@@ -30,5 +34,7 @@ export const messages = defineMessages({
     minutes: (count) => (count < 1 ? 'Under 1 min' : `${count} min`),
     hours: (count) => `${count} h`,
     days: (count) => (count === 1 ? '1 day' : `${count} days`),
+    daysOfMonth: (startDay, endDay) =>
+      `Day ${startDay} to ${endDay}${endDay < startDay ? ' of the next month' : ''}`,
   },
 });

@@ -1,6 +1,10 @@
-import { Box, Stack, Typography } from '@mui/material';
+import BackIcon from '@mui/icons-material/ArrowBack';
+import { Box, Button, Stack, Typography } from '@mui/material';
 import { type ReactNode, useId } from 'react';
+import { Link } from 'react-router-dom';
+import { useMessages } from '../i18n/messages.ts';
 import { useColors } from './colors.ts';
+import { messages } from './messages.ts';
 
 interface BlockProps {
   title: string;
@@ -22,7 +26,7 @@ function Heading({
       direction="row"
       sx={{ alignItems: 'center', justifyContent: 'space-between', flexWrap: 'wrap', gap: 1.5 }}
     >
-      <div>
+      <Box sx={{ flex: '1 1 280px' }}>
         <Typography id={id} variant={variant}>
           {title}
         </Typography>
@@ -31,7 +35,7 @@ function Heading({
             {description}
           </Typography>
         )}
-      </div>
+      </Box>
       {actions && (
         <Stack direction="row" sx={{ alignItems: 'center', gap: 1, displayPrint: 'none' }}>
           {actions}
@@ -41,10 +45,27 @@ function Heading({
   );
 }
 
-export function Page({ children, ...heading }: BlockProps) {
+interface PageProps extends BlockProps {
+  /** For a page that is not in the menu: the path of the list that leads to it. */
+  listPath?: string;
+}
+
+export function Page({ children, listPath, ...heading }: PageProps) {
+  const t = useMessages(messages);
   return (
     <Stack sx={{ gap: 2.5, maxWidth: 1440, p: { xs: 2.5, md: 4 }, '@media print': { p: 0 } }}>
       <title>{heading.title}</title>
+      {listPath && (
+        <Button
+          component={Link}
+          to={listPath}
+          size="small"
+          startIcon={<BackIcon />}
+          sx={{ alignSelf: 'start', my: -2, ml: -0.5, displayPrint: 'none' }}
+        >
+          {t.backToList}
+        </Button>
+      )}
       <Heading variant="h1" {...heading} />
       {children}
     </Stack>

@@ -20,6 +20,7 @@ export function useFormat() {
     dateWithWeekday: (date: CalendarDate) => formatDate(date, language),
     dateTime: (instant: string) => formatDateTime(new Date(instant), language),
     period: (period: Period) => formatPeriod(period, language),
+    daysOfMonth: t.daysOfMonth,
     region: (region: Region) => regionNames[region][language],
     /** Rounds down to the largest whole unit. */
     duration(seconds: number) {

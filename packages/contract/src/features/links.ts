@@ -111,7 +111,7 @@ export const endpoints = {
   'GET /office/link-reports': {
     summary: 'List reported links, oldest first',
     access: ['billing'],
-    query: pageQuery.extend({ state: linkReportState.default('received') }),
+    query: pageQuery.extend({ state: linkReportState.optional() }),
     response: createListSchema(linkReport),
   },
   'PATCH /office/link-reports/:id': {

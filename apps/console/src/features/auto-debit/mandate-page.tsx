@@ -18,6 +18,7 @@ export function MandatePage() {
   return (
     <Page
       title={t.detailTitle}
+      listPath="/auto-debits"
       description={t.detailDescription}
       actions={query.data && <MandateDecisions mandate={query.data} />}
     >

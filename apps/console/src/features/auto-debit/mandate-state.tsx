@@ -8,22 +8,15 @@ import { required, SelectInput } from 'react-admin';
 import { useLanguage, useMessages } from '../../i18n/messages.ts';
 import { DecisionButtons } from '../../ui/decision-buttons.tsx';
 import { SecondaryText } from '../../ui/fields.tsx';
-import { StateBadge } from '../../ui/state-badge.tsx';
+import { RecordState } from '../../ui/record-state.tsx';
 import { messages } from './messages.ts';
-
-const stateTones = {
-  applied: 'warning',
-  active: 'success',
-  rejected: 'danger',
-  cancelled: 'neutral',
-} as const;
 
 export function MandateState({ mandate }: { mandate: OfficeAutoDebit }) {
   const t = useMessages(messages);
   const language = useLanguage();
   return (
     <>
-      <StateBadge tone={stateTones[mandate.state]} label={t.states[mandate.state]} />
+      <RecordState state={mandate.state} label={t.states[mandate.state]} />
       {mandate.rejectionReason && (
         <SecondaryText>{debitRejectionNames[mandate.rejectionReason][language]}</SecondaryText>
       )}

@@ -6,10 +6,10 @@ import { useLanguage, useMessages } from '../../i18n/messages.ts';
 import { PageLink } from '../../ui/fields.tsx';
 import { ItemTable } from '../../ui/item-table.tsx';
 import { Section } from '../../ui/page.tsx';
+import { RecordState } from '../../ui/record-state.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { messages as readingMessages } from '../readings/messages.ts';
 import { messages } from './messages.ts';
-import { RecordState } from './record-state.tsx';
 
 function RequestKind({ id, kind }: Customer['requests'][number]) {
   const name = requestKindNames[kind][useLanguage()];

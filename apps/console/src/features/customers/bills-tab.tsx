@@ -4,10 +4,10 @@ import { useMessages } from '../../i18n/messages.ts';
 import { SecondaryText } from '../../ui/fields.tsx';
 import { ItemTable } from '../../ui/item-table.tsx';
 import { DetailPanel } from '../../ui/page.tsx';
+import { RecordState } from '../../ui/record-state.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { messages as autoDebitMessages } from '../auto-debit/messages.ts';
 import { moneyMessages } from './money-messages.ts';
-import { RecordState } from './record-state.tsx';
 
 function BillPeriod({ period, revisions }: CustomerMoney['bills'][number]) {
   const t = useMessages(moneyMessages);

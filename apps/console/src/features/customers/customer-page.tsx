@@ -50,7 +50,8 @@ function ContractPanel({ contract }: Customer) {
         { label: t.meterNo, value: contract.meterNo },
         {
           label: t.readingWindow,
-          value: readingStartDay && readingEndDay && t.daysOfMonth(readingStartDay, readingEndDay),
+          value:
+            readingStartDay && readingEndDay && format.daysOfMonth(readingStartDay, readingEndDay),
         },
         { label: t.inspectionDueOn, value: inspectionDueOn && format.date(inspectionDueOn) },
       ]}

@@ -3,9 +3,9 @@ import { channels } from '@city-gas/rules/outbox';
 import { useMessages } from '../../i18n/messages.ts';
 import { SecondaryText } from '../../ui/fields.tsx';
 import { type Column, ItemTable } from '../../ui/item-table.tsx';
+import { RecordState } from '../../ui/record-state.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { outboxMessages } from './outbox-messages.ts';
-import { RecordState } from './record-state.tsx';
 
 type Message = Customer['messages'][number];
 

@@ -3,7 +3,7 @@ import { defineMessages } from '../../i18n/messages.ts';
 export const moneyMessages = defineMessages({
   ko: {
     totalOwed: '미납 합계',
-    credit: '과납액',
+    credit: '과오납 잔액',
     autoDebit: '자동이체',
     period: '청구월',
     billId: '청구 번호',

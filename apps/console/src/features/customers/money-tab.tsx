@@ -3,9 +3,9 @@ import { cardIssuerNames, paymentMethodNames } from '@city-gas/rules/pay';
 import { useLanguage, useMessages } from '../../i18n/messages.ts';
 import { ItemTable } from '../../ui/item-table.tsx';
 import { Section } from '../../ui/page.tsx';
+import { RecordState } from '../../ui/record-state.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { moneyMessages } from './money-messages.ts';
-import { RecordState } from './record-state.tsx';
 
 export function MoneyTab({ ledgerEntries, payments }: CustomerMoney) {
   const t = useMessages(moneyMessages);

@@ -3,7 +3,7 @@ import { defineMessages } from '../../i18n/messages.ts';
 export const messages = defineMessages({
   ko: {
     title: '공휴일',
-    description: '공휴일에는 방문 예약을 받지 않고, 납부 마감일은 다음 영업일로 넘어갑니다.',
+    description: '공휴일에는 방문 예약을 받지 않고, 납부기한은 다음 영업일로 넘어갑니다.',
     date: '날짜',
     name: '이름',
     actions: '처리',
@@ -19,7 +19,7 @@ export const messages = defineMessages({
       `${date}에 이미 방문 ${count}건이 예약되어 있습니다.`,
     showVisits: '예약 보기',
     runningOut: '등록된 공휴일이 곧 끝납니다. 그 뒤로는 주말만 휴일로 계산합니다.',
-    addNextYear: '다음 해 공휴일 추가하기',
+    addNextYear: '다음 해 공휴일 추가',
   },
   en: {
     title: 'Holidays',

@@ -4,6 +4,7 @@ import { DecisionButtons } from '../../ui/decision-buttons.tsx';
 import { CustomerLink, PhoneLink, SecondaryText } from '../../ui/fields.tsx';
 import { Page } from '../../ui/page.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
+import { RecordState } from '../../ui/record-state.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { messages } from './messages.ts';
 
@@ -54,6 +55,10 @@ export function LinkReportsPage() {
           {
             label: t.reporter,
             render: (report) => <Person name={report.reporterName} phone={report.reporterPhone} />,
+          },
+          {
+            label: t.state,
+            render: ({ state }) => <RecordState state={state} label={t.states[state]} />,
           },
           {
             label: t.actions,

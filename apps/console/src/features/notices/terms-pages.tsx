@@ -7,17 +7,15 @@ import { PageLink } from '../../ui/fields.tsx';
 import { DetailPanel, Page, Section } from '../../ui/page.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
-import { StateBadge } from '../../ui/state-badge.tsx';
+import { RecordState } from '../../ui/record-state.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { messages } from './messages.ts';
 import { MissingTermsAlert } from './missing-terms-alert.tsx';
 import { PublishTermsButton } from './publish-terms-button.tsx';
 
-const statusTones = { upcoming: 'warning', current: 'success', superseded: 'neutral' } as const;
-
 function TermsBadge({ status }: Pick<Terms, 'status'>) {
   const t = useMessages(messages);
-  return <StateBadge tone={statusTones[status]} label={t.terms.statuses[status]} />;
+  return <RecordState state={status} label={t.terms.statuses[status]} />;
 }
 
 function TermsText({ title, body }: { title: string; body: string }) {
@@ -60,6 +58,7 @@ export function TermsDetailPage() {
   return (
     <Page
       title={t.terms.title}
+      listPath="/terms"
       actions={query.data && <PublishTermsButton baseVersion={query.data} />}
     >
       <QueryView query={query}>

@@ -16,7 +16,7 @@ import { messages } from './messages.ts';
 const pathOfQueue: Record<QueueKind, string> = {
   gasSmellReports: '/reports',
   diggingReports: '/reports',
-  acknowledgedReports: buildListPath('/reports', { state: 'acknowledged' }),
+  acknowledgedReports: '/reports',
   unconfirmedVisits: '/visits',
   uncompletedVisits: buildListPath('/visits', { state: 'confirmed' }),
   paymentIncidents: '/payments',

@@ -24,13 +24,13 @@ export const setupMessages = defineMessages({
       contracts: {
         name: '계약 자료',
         reason: '계약이 있어야 고객이 고객번호를 연결할 수 있습니다.',
-        action: '계약 가져오기',
+        action: '계약 자료 올리기',
       },
       bills: {
         name: '청구 자료',
         reason:
-          '청구서가 있어야 요금을 보고 낼 수 있습니다. 이미 받은 요금은 수납 자료도 가져와야 미납으로 보이지 않습니다.',
-        action: '청구 가져오기',
+          '청구서가 있어야 요금을 보고 낼 수 있습니다. 이미 받은 요금은 수납 자료도 올려야 미납으로 보이지 않습니다.',
+        action: '청구 자료 올리기',
       },
       tariffs: {
         name: '요금 단가',

@@ -2,11 +2,11 @@ import { defineMessages } from '../../i18n/messages.ts';
 
 export const messages = defineMessages({
   ko: {
-    title: '확인이 필요한 결제',
+    title: '결제 확인',
     description: '결제대행사 장애로 멈춘 결제와 환불, 매일 대사에서 발견된 차이입니다.',
     empty: '확인할 결제가 없습니다.',
     states: { open: '확인 필요', resolved: '처리 완료' },
-    detectedAt: '발견 시각',
+    detectedAt: '발견 일시',
     problem: '내용',
     customer: '고객',
     order: (orderId: string) => `주문번호 ${orderId}`,
@@ -16,7 +16,7 @@ export const messages = defineMessages({
     gatewayAmount: '대행사 기록',
     resolution: '처리',
     resolve: '완료로 기록',
-    resolveTitle: '처리 내용을 남겨 주세요',
+    resolveTitle: '처리 내용 기록',
     resolveDescription: '기록만 남습니다. 청구서나 결제 금액은 바뀌지 않습니다.',
     note: '처리 내용',
     resolved: '처리 완료로 기록했습니다.',
@@ -40,7 +40,7 @@ export const messages = defineMessages({
       },
       refundMismatch: {
         name: '환불 금액 불일치',
-        advice: '결제대행사에서 직접 취소한 건이면 수납 취소를 가져오기로 반영해 주세요.',
+        advice: '결제대행사에서 직접 취소한 건이면 수납 취소 자료를 올려 주세요.',
       },
       unknownCharge: {
         name: '기록에 없는 결제',
@@ -49,11 +49,11 @@ export const messages = defineMessages({
       reconciliationFailed: {
         name: '일일 대사 실패',
         advice:
-          '7일 동안 매시간 다시 시도합니다. 계속되면 결제대행사에 문의하고, 그날의 결제 내역을 내보내어 직접 대조해 주세요.',
+          '7일 동안 매시간 다시 시도합니다. 계속되면 결제대행사에 문의하고, 그날의 결제 내역을 내려받아 직접 대조해 주세요.',
       },
       missingCharge: {
         name: '대행사에 없는 결제',
-        advice: '결제대행사에 문의하고, 입금이 없으면 수납 취소를 가져오기로 반영해 주세요.',
+        advice: '결제대행사에 문의하고, 입금이 없으면 수납 취소 자료를 올려 주세요.',
       },
     },
   },

@@ -23,7 +23,7 @@ export const messages = defineMessages({
     select: (customerNo: string) => `${customerNo} 선택`,
     selectAll: '이 페이지 모두 선택',
     photo: (customerNo: string) => `${customerNo}의 계량기 사진`,
-    noPhoto: '지침 확인 요청으로 승인된 검침입니다. 사진은 해당 요청에 있습니다.',
+    noPhoto: '지침 확인 민원으로 승인된 검침입니다. 사진은 해당 민원에 있습니다.',
     accept: '승인 (A)',
     reject: (reason: string, key: number) => `반려: ${reason} (${key})`,
     decided: (customerNo: string, state: string) => `${customerNo}: ${state} 처리했습니다.`,

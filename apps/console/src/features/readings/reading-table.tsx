@@ -4,14 +4,9 @@ import { isReadingUndecided, type ReadingState } from '@city-gas/rules/readings'
 import { Checkbox, Table, TableBody, TableCell, TableHead, TableRow } from '@mui/material';
 import { useMessages } from '../../i18n/messages.ts';
 import { SecondaryText } from '../../ui/fields.tsx';
-import { StateBadge, type Tone } from '../../ui/state-badge.tsx';
+import { RecordState } from '../../ui/record-state.tsx';
+import { StateBadge } from '../../ui/state-badge.tsx';
 import { messages } from './messages.ts';
-
-const tones: Record<ReadingState, Tone> = {
-  submitted: 'warning',
-  accepted: 'success',
-  rejected: 'danger',
-};
 
 interface ReadingTableProps {
   readings: OfficeReading[];
@@ -73,7 +68,7 @@ export function ReadingTable({
               {reading.isUnusual && <StateBadge tone="danger" label={t.unusual} />}
             </TableCell>
             <TableCell>
-              <StateBadge tone={tones[reading.state]} label={t.states[reading.state]} />
+              <RecordState state={reading.state} label={t.states[reading.state]} />
               {reading.rejectionReason && (
                 <SecondaryText>{t.reasons[reading.rejectionReason]}</SecondaryText>
               )}

@@ -56,7 +56,7 @@ export function ReportsPage() {
 export function ClosedReportsPage() {
   const t = useMessages(messages);
   return (
-    <Page title={t.closedTitle}>
+    <Page title={t.closedTitle} listPath="/reports">
       <ReportList query={{ state: 'closed' }} />
     </Page>
   );

@@ -16,7 +16,7 @@ export const requestsFeature: ConsoleFeature = {
   ],
   errors: {
     creditExceeded: {
-      ko: '과오납 잔액이 신청 금액보다 적습니다. 빠진 수납 내역을 먼저 가져오거나 신청을 반려해 주세요.',
+      ko: '과오납 잔액이 신청 금액보다 적습니다. 빠진 수납 내역을 먼저 올리거나 신청을 반려해 주세요.',
       en: 'The credit is less than the claim. Import the missing receipt first, or reject the claim.',
     },
   },

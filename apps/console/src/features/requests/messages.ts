@@ -4,7 +4,6 @@ export const messages = defineMessages({
   ko: {
     title: '민원 신청',
     empty: '해당하는 신청이 없습니다.',
-    backToList: '목록으로',
     kind: '종류',
     customerNo: '고객번호',
     author: '신청인',
@@ -44,7 +43,6 @@ export const messages = defineMessages({
   en: {
     title: 'Requests',
     empty: 'No requests match.',
-    backToList: 'Back to the list',
     kind: 'Kind',
     customerNo: 'Customer number',
     author: 'Filed by',

@@ -5,7 +5,7 @@ import { useParams } from 'react-router-dom';
 import { buildUrl } from '../../api/client.ts';
 import { useApiQuery } from '../../api/hooks.ts';
 import { useLanguage, useMessages } from '../../i18n/messages.ts';
-import { CustomerLink, PageLink, PhoneLink } from '../../ui/fields.tsx';
+import { CustomerLink, PhoneLink } from '../../ui/fields.tsx';
 import { FileImage, FileLink } from '../../ui/files.tsx';
 import { DetailPanel, Page, Section } from '../../ui/page.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
@@ -75,7 +75,7 @@ export function RequestPage() {
   return (
     <Page
       title={query.data ? requestKindNames[query.data.kind][language] : t.title}
-      description={<PageLink to="/requests">{t.backToList}</PageLink>}
+      listPath="/requests"
       actions={query.data && <RequestDecisions request={query.data} />}
     >
       <QueryView query={query}>{(request) => <RequestContent request={request} />}</QueryView>

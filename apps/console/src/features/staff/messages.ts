@@ -10,7 +10,7 @@ export const messages = defineMessages({
     role: '역할',
     state: '상태',
     createdAt: '등록일',
-    actions: '작업',
+    actions: '처리',
     active: '사용 중',
     setupPending: '설정 대기',
     disabled: '사용 중지',

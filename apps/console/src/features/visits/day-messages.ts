@@ -7,7 +7,7 @@ export const dayMessages = defineMessages({
     date: '날짜',
     state: '상태',
     actions: '처리',
-    empty: '이 날 남은 방문이 없습니다.',
+    empty: '이날 남은 방문이 없습니다.',
     unassigned: '기사 미배정',
     result: '지침 · 확인 서명',
     capacityTitle: '정원과 휴무',
@@ -21,7 +21,7 @@ export const dayMessages = defineMessages({
     close: '휴무 지정',
     closeDescription: (count: number) =>
       count === 0
-        ? '이 날은 예약을 받지 않습니다.'
+        ? '이날은 예약을 받지 않습니다.'
         : `예약 ${count}건은 그대로 남습니다. 이어서 하나씩 옮기거나 취소할 수 있습니다.`,
     restore: '평소대로',
     save: '저장',

@@ -1,26 +1,13 @@
 import type { OfficeVisit } from '@city-gas/contract/features/visits';
-import {
-  formatVisitTime,
-  type VisitState,
-  visitStateNames,
-  visitTypeNames,
-} from '@city-gas/rules/visits';
+import { formatVisitTime, visitStateNames, visitTypeNames } from '@city-gas/rules/visits';
 import { Box } from '@mui/material';
 import { useLanguage, useMessages } from '../../i18n/messages.ts';
 import { CustomerLink, PhoneLink, SecondaryText } from '../../ui/fields.tsx';
 import type { Column } from '../../ui/item-table.tsx';
-import { StateBadge, type Tone } from '../../ui/state-badge.tsx';
+import { RecordState } from '../../ui/record-state.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { messages } from './messages.ts';
 import { VisitButtons } from './visit-buttons.tsx';
-
-const stateTones: Record<VisitState, Tone> = {
-  requested: 'warning',
-  changed: 'warning',
-  confirmed: 'success',
-  done: 'success',
-  cancelled: 'neutral',
-};
 
 function StateCell({ visit }: { visit: OfficeVisit }) {
   const t = useMessages(messages);
@@ -29,7 +16,7 @@ function StateCell({ visit }: { visit: OfficeVisit }) {
   const isLinkMissing = visit.type === 'moveIn' && state === 'done' && !visit.isContactLinked;
   return (
     <>
-      <StateBadge tone={stateTones[state]} label={visitStateNames[state][language]} />
+      <RecordState state={state} label={visitStateNames[state][language]} />
       {technician && <SecondaryText>{`${technician.name} (${technician.staffNo})`}</SecondaryText>}
       {handoverReading !== null && <SecondaryText>{t.reading(handoverReading)}</SecondaryText>}
       {cancelReason && <SecondaryText>{cancelReason}</SecondaryText>}

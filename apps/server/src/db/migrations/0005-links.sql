@@ -29,3 +29,4 @@ create unique index on link_reports (reported_user_id, contract_id) where state 
 create index on link_reports (reported_user_id);
 create index on link_reports (reporter_id);
 create index on link_reports (state, created_at, id);
+create index on link_reports (created_at, id);

@@ -6,7 +6,7 @@ import type { Router } from '../../http/router.ts';
 
 export function addLinkOfficeRoutes(router: Router): void {
   router.add('GET /office/link-reports', async ({ db, query }) => {
-    const reports = db
+    let reports = db
       .selectFrom('linkReports')
       .innerJoin('contracts', 'contracts.id', 'linkReports.contractId')
       .innerJoin('users as reported', 'reported.id', 'linkReports.reportedUserId')
@@ -14,8 +14,8 @@ export function addLinkOfficeRoutes(router: Router): void {
       .select(['linkReports.id', 'state', 'linkReports.version', 'linkReports.createdAt'])
       .select(['customerNo', 'payerName'])
       .select(['reported.name as reportedName', 'reported.phone as reportedPhone'])
-      .select(['reporter.name as reporterName', 'reporter.phone as reporterPhone'])
-      .where('state', '=', query.state);
+      .select(['reporter.name as reporterName', 'reporter.phone as reporterPhone']);
+    if (query.state) reports = reports.where('state', '=', query.state);
     const { items, next } = await fetchPage(
       reports,
       { columns: ['linkReports.createdAt', 'linkReports.id'], direction: 'asc' },

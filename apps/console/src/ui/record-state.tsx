@@ -1,4 +1,4 @@
-import { StateBadge, type Tone } from '../../ui/state-badge.tsx';
+import { StateBadge, type Tone } from './state-badge.tsx';
 
 const toneOfState = {
   unpaid: 'warning',
@@ -9,6 +9,8 @@ const toneOfState = {
   received: 'warning',
   inReview: 'warning',
   applied: 'warning',
+  upcoming: 'warning',
+  current: 'success',
   active: 'success',
   paid: 'success',
   approved: 'success',
@@ -19,12 +21,15 @@ const toneOfState = {
   overdue: 'danger',
   failed: 'danger',
   rejected: 'danger',
+  removed: 'danger',
   autoDebit: 'neutral',
   cancelled: 'neutral',
   skipped: 'neutral',
+  superseded: 'neutral',
+  dismissed: 'neutral',
 } satisfies Record<string, Tone>;
 
-/** The state of any record on the customer's page. */
+/** A record's state, in the same tone on every page. */
 export function RecordState({ state, label }: { state: keyof typeof toneOfState; label: string }) {
   return <StateBadge tone={toneOfState[state]} label={label} />;
 }
