@@ -1,6 +1,6 @@
 import type { OfficeReading } from '@city-gas/contract/features/readings';
 import { formatUsage } from '@city-gas/rules/format';
-import { isReadingUndecided, type ReadingState } from '@city-gas/rules/readings';
+import { isReadingUndecided } from '@city-gas/rules/readings';
 import { Checkbox, Table, TableBody, TableCell, TableHead, TableRow } from '@mui/material';
 import { useMessages } from '../../i18n/messages.ts';
 import { SecondaryText } from '../../ui/fields.tsx';
