@@ -34,6 +34,8 @@ export default defineConfig({
   plugins: ['typescript', 'unicorn', 'oxc', 'import', 'react'],
   categories: { correctness: 'error' },
   options: { typeAware: true },
+  // Its types come from packages that `npm ci` does not install.
+  ignorePatterns: ['bench/peer'],
   rules: {
     eqeqeq: 'error',
     'no-nested-ternary': 'error',
