@@ -76,7 +76,8 @@ test('a large photo leaves the app as a JPEG under 2 MB', async ({ page, server 
     create: { width: 2600, height: 2000, channels: 3, background: 'gray', noise },
   });
   await openApp(page, server, '/readings', user);
-  const upload = page.waitForRequest('**/files?*');
+  // Encoding and compressing the image can exceed the action timeout. The test timeout applies.
+  const upload = page.waitForRequest('**/files?*', { timeout: 0 });
 
   await fillReadingForm(page, '1351', image);
 
