@@ -15,7 +15,10 @@ function createDateFormatter(options: Intl.DateTimeFormatOptions) {
     ko: new Intl.DateTimeFormat('ko-KR', { ...options, timeZone: 'UTC' }),
     en: new Intl.DateTimeFormat('en-US', { ...options, timeZone: 'UTC' }),
   };
-  return (date: CalendarDate, language: Language) => formats[language].format(new Date(date));
+  // Intl is slow, and a reminder run formats the same few dates a million times.
+  const cachedTexts: Localized<Record<CalendarDate, string>> = { ko: {}, en: {} };
+  return (date: CalendarDate, language: Language) =>
+    (cachedTexts[language][date] ??= formats[language].format(new Date(date)));
 }
 
 /** `6월 25일 (화)` or `Tue, Jun 25`. */

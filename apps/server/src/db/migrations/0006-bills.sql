@@ -32,8 +32,11 @@ create table bills (
   -- [{ usageM3, correctionFactor, heatValue }], when the usage period has several segments.
   segments jsonb
 );
+-- A month's import is a few percent of the table, which would not refresh the statistics by default.
+alter table bills set (autovacuum_analyze_scale_factor = 0.01);
 create index on bills (contract_id, period);
 create index bills_unsettled on bills (contract_id) where paid_krw <> amount_krw;
+create index bills_owed on bills (due_date) where paid_krw < amount_krw;
 
 -- The values that a bill had before each correction.
 create table bill_revisions (
@@ -60,7 +63,7 @@ create table ledger_entries (
   unique (bill_id, kind, reference),
   check (amount_krw <> 0 and (amount_krw < 0) = (kind in ('reversal', 'refund')))
 );
-create index on ledger_entries (received_at);
+create index ledger_refunds on ledger_entries (received_at, id) where kind = 'refund';
 
 create function reject_modification() returns trigger language plpgsql as $$
 begin

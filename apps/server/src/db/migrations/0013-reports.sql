@@ -23,6 +23,7 @@ create table reports (
 );
 create index on reports (created_at, id);
 create index on reports (state, created_at, id);
+create index on reports (kind, created_at, id);
 create index on reports (next_page_at) where next_page_at is not null;
 
 create table on_call_contacts (

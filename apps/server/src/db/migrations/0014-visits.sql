@@ -48,8 +48,14 @@ create index on visits (contract_id, date);
 create index on visits (user_id);
 create index on visits (region, date, slot, id);
 create index on visits (date, slot, id);
+create index on visits (state, date, slot, id);
+create index on visits (region, state, date, slot, id);
 create index visits_open on visits (date, slot, id) where state in ('requested', 'confirmed', 'changed');
 create index visits_unconfirmed on visits (date, slot, id) where state in ('requested', 'changed');
+create index visits_unconfirmed_by_region on visits (region, date, slot, id) where state in ('requested', 'changed');
+create index visits_unconfirmed_by_age on visits (created_at) where state in ('requested', 'changed');
+create index visits_assigned on visits (region, date) include (technician_name, technician_staff_no)
+  where technician_name is not null;
 create index visits_of_deleted_accounts on visits (id)
   where user_id is null and (contract_id is null or note is not null);
 create unique index one_open_move_out_per_contract on visits (contract_id)
@@ -64,3 +70,46 @@ create table moves (
   created_at timestamptz not null
 );
 create index on moves (user_id, created_at);
+
+-- Partial counts of the bookings in each slot, so that a calendar does not read a month of visits. A
+-- writer merges its change with the rows that nobody else holds, so it never waits and cannot deadlock.
+create table slot_bookings (
+  id bigint generated always as identity primary key,
+  region region not null,
+  date date not null,
+  slot visit_slot not null,
+  visit_count integer not null
+);
+create index on slot_bookings (region, date, slot);
+
+-- The trigger's argument is 1 to count the changed visits, or -1 to discount them.
+create function count_slot_bookings() returns trigger language plpgsql as $$
+begin
+  with changes as (
+    select region, date, slot, tg_argv[0]::integer as visit_count
+    from changed_visits where state <> 'cancelled'
+  ), merged as (
+    delete from slot_bookings
+    where id = any(array(
+      select id from slot_bookings
+      where (region, date, slot) in (select region, date, slot from changes)
+      for update skip locked
+    ))
+    returning region, date, slot, visit_count
+  )
+  insert into slot_bookings (region, date, slot, visit_count)
+  select region, date, slot, sum(visit_count)
+  from (table changes union all table merged) as parts
+  group by region, date, slot
+  having sum(visit_count) <> 0;
+  return null;
+end $$;
+
+create trigger count_inserted after insert on visits referencing new table as changed_visits
+  for each statement execute function count_slot_bookings('1');
+create trigger count_updated after update on visits referencing new table as changed_visits
+  for each statement execute function count_slot_bookings('1');
+create trigger discount_updated after update on visits referencing old table as changed_visits
+  for each statement execute function count_slot_bookings('-1');
+create trigger discount_deleted after delete on visits referencing old table as changed_visits
+  for each statement execute function count_slot_bookings('-1');

@@ -14,12 +14,11 @@ function selectDueBills(
   type: BillReminderType,
   { db, today }: OperationContext,
   holidays: Holidays,
+  candidates = db.selectFrom('bills').selectAll(),
 ) {
   const dueDates = getDueDateRanges(today, holidays)[type];
   const bills = db
-    .selectFrom('bills')
-    // The predicate of the partial index bills_unsettled, which the next line does not imply to the planner.
-    .whereRef('paidKrw', '<>', 'amountKrw')
+    .selectFrom(candidates.as('bills'))
     .whereRef('paidKrw', '<', 'amountKrw')
     .where('dueDate', '>=', dueDates.first)
     .where('dueDate', '<=', dueDates.last);
@@ -48,9 +47,14 @@ function createBillReminder(type: BillReminderType, templates: Reminder['templat
         ]),
     async loadVariables(context, billIds) {
       const holidays = await context.services.holidayCache.getHolidays(context.db);
-      const bills = await selectDueBills(type, context, holidays)
-        .select(['id', 'period', 'amountKrw', 'paidKrw', 'dueDate'])
+      // `offset` forces lookups by ID. Just after an import, the planner takes its due date to be rare.
+      const candidates = context.db
+        .selectFrom('bills')
+        .selectAll()
         .where(sql<boolean>`id = any(${billIds})`)
+        .offset(0);
+      const bills = await selectDueBills(type, context, holidays, candidates)
+        .select(['id', 'period', 'amountKrw', 'paidKrw', 'dueDate'])
         .execute();
       return new Map(
         bills.map((bill) => [

@@ -26,11 +26,10 @@ export async function listDays(
     .where('date', 'in', dates)
     .execute();
   const counts = await db
-    .selectFrom('visits')
-    .select((eb) => ['date', 'slot', eb.fn.countAll<number>().as('visitCount')])
+    .selectFrom('slotBookings')
+    .select((eb) => ['date', 'slot', eb.fn.sum<number>('visitCount').as('visitCount')])
     .where('region', '=', region)
     .where('date', 'in', dates)
-    .where('state', '<>', 'cancelled')
     .groupBy(['date', 'slot'])
     .execute();
 

@@ -11,6 +11,7 @@ import type { OperationContext, RouteContext } from '../../http/route-context.ts
 import { getTechnician } from './queries.ts';
 
 const RECENT_TECHNICIAN_DAYS = 14;
+const MAX_RECENT_ASSIGNMENT_COUNT = 1000;
 
 function selectOfficeVisits(db: Database) {
   return db
@@ -87,13 +88,18 @@ export async function listOpenVisitsOfDay(
 }
 
 export function listRecentTechnicians({ db, today }: OperationContext, region: Region) {
-  return db
+  const assignments = db
     .selectFrom('visits')
     .select(['technicianName as name', 'technicianStaffNo as staffNo'])
-    .distinct()
     .where('region', '=', region)
     .where('date', '>=', addDays(today, -RECENT_TECHNICIAN_DAYS))
     .where('technicianName', 'is not', null)
+    .orderBy('date', 'desc')
+    .limit(MAX_RECENT_ASSIGNMENT_COUNT);
+  return db
+    .selectFrom(assignments.as('assignments'))
+    .selectAll()
+    .distinct()
     .orderBy('name')
     .$narrowType<{ name: string; staffNo: string }>()
     .execute();

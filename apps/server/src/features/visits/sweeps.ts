@@ -37,7 +37,8 @@ export const visitRetentionSweep: Sweep = {
  */
 export const endedContractSweep: Sweep = {
   name: 'visits-of-ended-contracts',
-  interval: 'minute',
+  // It reads every open visit.
+  interval: 'hour',
   run: (context) =>
     context.db.transaction().execute(async (db) => {
       const visits = await db
