@@ -5,3 +5,11 @@ export const sampleSupplier = {
   callCentrePhone: '0620000100',
   websiteUrl: 'https://www.onnuri-gas.example',
 };
+
+export const sampleBuildVariables = {
+  PUBLIC_URL: 'https://app.onnuri-gas.example',
+  APP_ID: 'example.onnurigas.app',
+  SUPPLIER_NAME_KO: sampleSupplier.name.ko,
+  SUPPLIER_NAME_EN: sampleSupplier.name.en,
+  EMERGENCY_PHONE: sampleSupplier.emergencyPhone,
+};

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { readAppLinkOptions } from './app-links.ts';
 import { port, type ReadVariable, text } from './environment.ts';
 import { readProviderOptions } from './providers.ts';
 import { readSettings } from './read-settings.ts';
@@ -18,6 +19,7 @@ export function readConfiguration(read: ReadVariable) {
       host: read('METRICS_HOST', text.default('127.0.0.1')),
       port: read('METRICS_PORT', port.default(9464)),
     },
+    appLinks: readAppLinkOptions(read),
     bundles: {
       appDirectory: read('APP_DIRECTORY', text.default(`${appsDirectory}/mobile/dist/web`)),
       consoleDirectory: read('CONSOLE_DIRECTORY', text.default(`${appsDirectory}/console/dist`)),

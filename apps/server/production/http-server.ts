@@ -4,6 +4,7 @@ import { throwServiceUnavailable } from '../src/http/request-error.ts';
 import { createServer } from '../src/server.ts';
 import type { Services } from '../src/services.ts';
 import { registerWebApps } from '../src/web-apps.ts';
+import { appLinkRoutes } from './app-links.ts';
 import type { Configuration } from './configuration.ts';
 import { addRequestMetrics } from './metrics.ts';
 
@@ -16,6 +17,7 @@ export async function startHttpServer(services: Services, configuration: Configu
     toss: configuration.providers.toss,
     onPaymentHint: (paymentId) => settlePayment(services, paymentId).catch(throwServiceUnavailable),
   });
+  await app.register(appLinkRoutes, configuration.appLinks);
   await registerWebApps(app, configuration.bundles);
   await app.listen(configuration.http);
 

@@ -1,0 +1,3 @@
+import { createMetroConfig } from './config/metro.ts';
+
+export default createMetroConfig(__dirname);
