@@ -1,7 +1,7 @@
-import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { pushService as phonePushService } from '../../apps/mobile/src/device/push';
 import type { PushData, PushService } from '../../apps/mobile/src/device/push-service';
+import { createRandomKey } from '../../apps/mobile/src/device/random-key';
 import { browserNotifications, showBrowserNotification } from './push-browser';
 
 const POLL_INTERVAL_MS = 2000;
@@ -40,7 +40,7 @@ export function createStandInPushService(serverUrl: string): PushService {
     ...(phonePushService ?? browserNotifications),
     async getDevice() {
       if (!pushToken) {
-        pushToken = `dev-${randomUUID()}`;
+        pushToken = `dev-${createRandomKey()}`;
         void watchInbox(`${serverUrl}/dev/messages?to=${pushToken}`);
       }
       return { pushToken, platform: Platform.OS === 'ios' ? 'ios' : 'android' };

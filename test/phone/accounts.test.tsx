@@ -4,7 +4,6 @@ import { addListener, getOtp, requestHint } from 'react-native-otp-verify';
 import { FindAccountScreen } from '../../apps/mobile/src/features/accounts/find-account-screen';
 import { renderApp } from './support/render-app';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-otp-verify', () => ({
   addListener: jest.fn(),
   getOtp: jest.fn(),

@@ -64,8 +64,7 @@ function waitForBrowser() {
   );
 }
 
-beforeEach(async () => {
-  await AsyncStorage.clear();
+beforeEach(() => {
   const { promise, resolve } = Promise.withResolvers();
   InAppBrowser.isAvailable.mockResolvedValue(true);
   InAppBrowser.open.mockReset().mockReturnValue(promise);

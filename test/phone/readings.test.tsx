@@ -37,7 +37,8 @@ jest.mock('expo-image-manipulator', () => {
 });
 
 jest.mock('expo-file-system', () => ({
-  File: jest.fn(() => ({ arrayBuffer: async () => mockFileContent })),
+  ...jest.requireActual('expo-file-system'),
+  File: jest.fn((uri) => ({ uri, move: jest.fn(), arrayBuffer: async () => mockFileContent })),
 }));
 
 const getCameraProps = () => jest.mocked(Camera).mock.lastCall?.[0];

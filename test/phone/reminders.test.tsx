@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
@@ -8,8 +7,6 @@ import { NotificationsScreen } from '../../apps/mobile/src/features/reminders/no
 import { EmergencyScreen } from '../../apps/mobile/src/features/reports/emergency-screen';
 import { Screen } from '../../apps/mobile/src/ui/screen';
 import { renderApp, sampleLink, setAirplaneMode } from './support/render-app';
-
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
@@ -53,8 +50,7 @@ async function returnToApp() {
   await act(() => listeners.forEach((listener) => listener('active')));
 }
 
-beforeEach(async () => {
-  await AsyncStorage.clear();
+beforeEach(() => {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
   Notifications.requestPermissionsAsync.mockClear();
 });

@@ -1,13 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { shareFile } from '../../apps/mobile/src/device/share-file';
+import { secureStorage } from '../../apps/mobile/src/device/storage';
 import { LinksScreen } from '../../apps/mobile/src/features/links/links-screen';
 import { endSession, startSession } from '../../apps/mobile/src/session';
 import { renderApp, sampleLink } from './support/render-app';
 
-const linksApp = { routes: { links: LinksScreen }, path: '/links', token: 'stored-token' };
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-beforeEach(() => AsyncStorage.clear());
+const linksApp = { routes: { links: LinksScreen }, path: '/links', token: 'stored-token' };
 
 test('the token is written to secure storage that never leaves the device', async () => {
   await renderApp({ routes: {} });
@@ -43,4 +47,21 @@ test('ending the session wipes the cached responses', async () => {
   endSession();
 
   await waitFor(async () => expect(await AsyncStorage.getItem('cache')).toBeNull());
+});
+
+test('ending the session deletes the files that were shared', async () => {
+  startSession('token');
+  await shareFile('receipt.pdf', 'application/pdf', new ArrayBuffer(4));
+  const sharedFile = new File(shareAsync.mock.lastCall[0]);
+  expect(sharedFile.exists).toBe(true);
+
+  endSession();
+
+  expect(sharedFile.exists).toBe(false);
+});
+
+test('a token that an earlier installation left in the Keychain is not used', async () => {
+  await SecureStore.setItemAsync('session', 'earlier-session');
+
+  expect(await secureStorage.getItem('session')).toBeNull();
 });

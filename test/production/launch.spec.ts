@@ -1,11 +1,13 @@
 import { execFile } from 'node:child_process';
+import { globSync, readFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { gzipSync } from 'node:zlib';
 import { addDays, getPeriod, getSeoulDate } from '@city-gas/rules/calendar';
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { expoEnvironment } from '../../dev/expo-environment.ts';
-import { sampleSupplier } from '../../dev/sample-supplier.ts';
+import { sampleBuildVariables } from '../../dev/sample-supplier.ts';
 import { newAccount, signUpInBrowser } from '../support/accounts.ts';
 import { test as baseTest, getButton, getVisibleText } from '../support/browser-test.ts';
 import { publishTerms } from '../support/notices.ts';
@@ -14,6 +16,7 @@ import { createDeployment, type Deployment } from './deployment.ts';
 import { runOfficeCommand } from './server-process.ts';
 
 const CUSTOMER_NO = '0012345678';
+const MAX_FIRST_LOAD_BYTES = 550_000;
 const BUILD_TIMEOUT_MS = 10 * 60_000;
 /** Not `dist/web`, so that a test run cannot replace a real build with the sample supplier's. */
 const appDirectory = path.resolve('apps/mobile/dist/test-web');
@@ -28,20 +31,23 @@ const test = baseTest.extend<{ deployment: Deployment }>({
 
 test.beforeAll('build the production browser app', async () => {
   test.setTimeout(BUILD_TIMEOUT_MS);
-  const env = {
-    ...process.env,
-    ...expoEnvironment,
-    PUBLIC_URL: 'http://127.0.0.1',
-    APP_ID: 'example.onnurigas.app',
-    SUPPLIER_NAME_KO: sampleSupplier.name.ko,
-    SUPPLIER_NAME_EN: sampleSupplier.name.en,
-    EMERGENCY_PHONE: sampleSupplier.emergencyPhone,
-  };
+  const env = { ...process.env, ...expoEnvironment, ...sampleBuildVariables };
   const exportCommand = ['expo', 'export', '--platform=web', `--output-dir=${appDirectory}`];
   await promisify(execFile)('npm', ['exec', '--workspace=apps/mobile', '--', ...exportCommand], {
     env,
   });
 });
+
+/** Returns the file paths of the app's scripts that the page has loaded so far. */
+async function listLoadedScripts(page: Page): Promise<string[]> {
+  const urls = await page.evaluate(() =>
+    performance.getEntriesByType('resource').map(({ name }) => name),
+  );
+  const pathnames = new Set(urls.map((url) => decodeURIComponent(new URL(url).pathname)));
+  return [...pathnames]
+    .filter((pathname) => pathname.endsWith('.js'))
+    .map((pathname) => pathname.replace('/app', appDirectory));
+}
 
 async function importCsv({ directory, environment }: Deployment, kind: string, row: object) {
   const filePath = path.join(directory, `${kind}.csv`);
@@ -109,8 +115,18 @@ test('a supplier launches from an empty database, and its first customer pays', 
     await importBill(deployment, 'b-first', 38_120);
   });
 
-  await test.step('a customer signs up with a text code and links the number', async () => {
+  await test.step('Sign in loads at most 550 KB of gzipped JavaScript', async () => {
     await page.goto(deployment.url);
+    await expect(getButton(page, 'Sign in')).toBeVisible();
+    await page.waitForLoadState('networkidle');
+    const byteCount = (await listLoadedScripts(page))
+      .map((filePath) => gzipSync(readFileSync(filePath), { level: 9 }).byteLength)
+      .reduce((total, length) => total + length);
+    console.log(`First load: ${byteCount} bytes of gzipped JavaScript`);
+    expect(byteCount).toBeLessThanOrEqual(MAX_FIRST_LOAD_BYTES);
+  });
+
+  await test.step('a customer signs up with a text code and links the number', async () => {
     await signUpInBrowser(page, async () => {
       await expect.poll(() => solapi.messages.size).toBe(1);
       const [message] = solapi.messages.values();
@@ -120,6 +136,16 @@ test('a supplier launches from an empty database, and its first customer pays', 
     await page.getByRole('textbox', { name: 'Payer’s name' }).fill(newAccount.name);
     await getButton(page, 'Link this number').click();
     await expect(getVisibleText(page, '₩38,120')).toBeVisible();
+  });
+
+  await test.step('a screen opens offline for the first time', async () => {
+    const scriptCount = globSync(`${appDirectory}/**/*.js`).length;
+    await expect.poll(() => listLoadedScripts(page)).toHaveLength(scriptCount);
+    await page.context().setOffline(true);
+    await getButton(page, 'Menu').click();
+    await expect(page.getByRole('heading', { name: 'Menu' })).toBeVisible();
+    await getButton(page, 'Back').click();
+    await page.context().setOffline(false);
   });
 
   await test.step('the customer pays by card through Toss', async () => {

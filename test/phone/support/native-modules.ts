@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -5,6 +7,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
@@ -22,6 +26,10 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
-  const expoConfig = require('../../../dev/mobile/app.config.ts').default;
+  const { createAppConfig } = require('../../../apps/mobile/app.config.ts');
+  const { sampleBuildVariables } = require('../../../dev/sample-supplier.ts');
+  const expoConfig = createAppConfig({ ...sampleBuildVariables, APP_STORE_ID: '1' });
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
+
+beforeEach(() => AsyncStorage.clear());

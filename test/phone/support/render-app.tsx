@@ -3,9 +3,9 @@ import { act, configure, render, screen } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import * as SecureStore from 'expo-secure-store';
 import { queryClient } from '../../../apps/mobile/src/api/query-client';
-import { RootLayout } from '../../../apps/mobile/src/features/system/root-layout';
+import * as rootLayout from '../../../apps/mobile/src/app/_layout';
+import { secureStorage } from '../../../apps/mobile/src/device/storage';
 import { Root } from '../../../apps/mobile/src/root';
 import { Screen } from '../../../apps/mobile/src/ui/screen';
 
@@ -45,10 +45,10 @@ export async function renderApp({ routes, path, responses = {}, services = {}, t
     };
   };
   queryClient.clear();
-  await SecureStore.setItemAsync('session', JSON.stringify({ state: { token }, version: 0 }));
+  await secureStorage.setItem('session', JSON.stringify({ state: { token }, version: 0 }));
 
   const context = getMockContext({
-    _layout: RootLayout,
+    _layout: rootLayout,
     index: () => <Screen title="Start" />,
     ...routes,
   });

@@ -10,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { buildSettings } from '../build-settings';
+import { deleteCachedFiles } from '../device/file-cache';
 import { watchConnection } from '../device/network';
 import { cacheStorage } from '../device/storage';
 import { endSession, useSession } from '../session';
@@ -49,6 +50,7 @@ useSession.subscribe((session, previousSession) => {
   if (previousSession.token && !session.token) {
     queryClient.clear();
     void persistOptions.persister.removeClient();
+    deleteCachedFiles();
   }
 });
 

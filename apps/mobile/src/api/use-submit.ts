@@ -1,8 +1,8 @@
 import type { ApiError, CallArguments, CallOptions } from '@city-gas/contract/client';
 import type { EndpointKey, RequestOf, ResponseOf } from '@city-gas/contract/types';
 import { onlineManager, useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
+import { createRandomKey } from '../device/random-key';
 import { isRefusal, OfflineError } from './errors';
 import { queryClient } from './query-client';
 import { useApi } from './use-api';
@@ -44,7 +44,7 @@ export function useSubmit<Key extends EndpointKey>(
       if (!onlineManager.isOnline()) throw new OfflineError();
       const fingerprint = JSON.stringify(request);
       if (unconfirmedAttempt.current?.fingerprint !== fingerprint) {
-        unconfirmedAttempt.current = { fingerprint, idempotencyKey: randomUUID() };
+        unconfirmedAttempt.current = { fingerprint, idempotencyKey: createRandomKey() };
       }
       const { idempotencyKey } = unconfirmedAttempt.current;
       return api(key, ...([{ idempotencyKey, ...request }] as CallArguments<Key>));

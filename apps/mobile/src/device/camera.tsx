@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import {
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { CameraLayout } from './camera-layout';
+import { ensureCacheDirectory } from './file-cache';
 import { describePhoto, type LocalFile } from './pickers';
 
 export interface CameraButtonProps {
@@ -51,7 +53,9 @@ function Viewfinder({
     try {
       // A flash reflects off the meter's glass and hides the digits.
       const { filePath } = await photoOutput.capturePhotoToFile({ flashMode: 'off' }, {});
-      onCapture(describePhoto({ uri: `file://${filePath}` }));
+      const photo = new File(`file://${filePath}`);
+      await photo.move(ensureCacheDirectory());
+      onCapture(describePhoto(photo));
       onClose();
     } catch {
       setHasFailed(true);

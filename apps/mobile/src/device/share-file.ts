@@ -1,5 +1,6 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { ensureCacheDirectory } from './file-cache';
 
 /** Opens the system share sheet, from which the file can be saved or sent to another app. */
 export async function shareFile(
@@ -7,7 +8,7 @@ export async function shareFile(
   mimeType: string,
   content: ArrayBuffer,
 ): Promise<void> {
-  const file = new File(Paths.cache, fileName);
+  const file = new File(ensureCacheDirectory(), fileName);
   file.create({ overwrite: true });
   await file.write(new Uint8Array(content));
   await shareAsync(file.uri, { mimeType, dialogTitle: fileName });

@@ -5,7 +5,7 @@ import { mixed, type Schema } from 'yup';
 import { describeRefusal } from '../api/errors';
 import { i18n } from '../i18n/i18n';
 
-/** Validates a field with a rule. The error's `type` is the rule's refusal reason. */
+/** Validates a field with a rule. */
 export function createRuleSchema<Value>(
   rule: (value: Value) => Verdict<ErrorCode, unknown>,
 ): Schema {
@@ -16,7 +16,6 @@ export function createRuleSchema<Value>(
       return (
         verdict.ok ||
         context.createError({
-          type: verdict.reason,
           message: () => describeRefusal(verdict.reason, verdict.values),
         })
       );

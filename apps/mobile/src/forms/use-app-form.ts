@@ -1,4 +1,4 @@
-import { yupResolver } from '@hookform/resolvers/yup';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { usePreventRemove } from 'expo-router';
 import {
   type DefaultValues,
@@ -32,9 +32,14 @@ export function useAppForm<Values extends FieldValues>({
   const { t } = useTranslation();
   const form = useForm<Values>({
     defaultValues: defaultValues as DefaultValues<Values>,
-    resolver: yupResolver(object(schemas as Record<string, Schema>) as AnyObjectSchema, undefined, {
-      raw: true,
-    }),
+    // `yupResolver` would add a second copy of yup to the bundle.
+    resolver: standardSchemaResolver(
+      object(schemas as Record<string, Schema>) as AnyObjectSchema,
+      undefined,
+      {
+        raw: true,
+      },
+    ),
   });
 
   const { isDirty } = form.formState;

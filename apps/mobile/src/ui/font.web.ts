@@ -1,11 +1,8 @@
-import { FontDisplay, loadAsync } from 'expo-font';
 import boldUri from '../../../../assets/fonts/Pretendard-Bold.subset.woff2';
 import regularUri from '../../../../assets/fonts/Pretendard-Regular.subset.woff2';
 
-loadAsync({
-  'Pretendard-Regular': { uri: regularUri, display: FontDisplay.SWAP },
-  'Pretendard-Bold': { uri: boldUri, display: FontDisplay.SWAP },
-}).catch((error: unknown) => console.warn('Pretendard did not load; using the system font', error));
+document.fonts.add(new FontFace('Pretendard-Regular', `url(${regularUri})`, { display: 'swap' }));
+document.fonts.add(new FontFace('Pretendard-Bold', `url(${boldUri})`, { display: 'swap' }));
 
 export function getFontStyle(isBold: boolean) {
   return {

@@ -1,6 +1,6 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect, useNavigation } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { Icon } from './icon';
@@ -28,6 +28,11 @@ interface ScreenProps extends ScreenContentProps {
 
 export function Screen({ subtitle, onBack, ...props }: ScreenProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasSteps = onBack !== undefined;
+
+  // The iOS back swipe would leave all the steps at once.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !hasSteps }), [navigation, hasSteps]);
 
   useFocusEffect(
     useCallback(() => {

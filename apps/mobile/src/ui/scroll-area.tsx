@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import {
   type ComponentRef,
   createContext,
@@ -7,7 +8,7 @@ import {
   useEffect,
   useRef,
 } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, TextInput, View } from 'react-native';
 
 type ViewInstance = ComponentRef<typeof View>;
 
@@ -33,6 +34,17 @@ export function ScrollArea({ resetKey, children }: { resetKey: string; children:
       scrollView.current?.scrollTo({ y: Math.max(top - viewport.current.height / 2, 0) });
     });
   }, []);
+
+  // iOS does not scroll a multiline input clear of the keyboard and the footer.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = Keyboard.addListener('keyboardDidShow', () => {
+        const focusedInput = TextInput.State.currentlyFocusedInput();
+        if (focusedInput) revealView(focusedInput);
+      });
+      return () => subscription.remove();
+    }, [revealView]),
+  );
 
   return (
     <ScrollView

@@ -1,7 +1,7 @@
-import { randomUUID } from 'expo-crypto';
 import { array, type Schema } from 'yup';
 import { describeRefusal } from '../../api/errors';
 import type { LocalFile } from '../../device/pickers';
+import { createRandomKey } from '../../device/random-key';
 import { i18n } from '../../i18n/i18n';
 
 export type UploadResult =
@@ -17,7 +17,7 @@ export interface Upload {
 }
 
 export function createUpload(file: LocalFile): Upload {
-  return { key: randomUUID(), file, result: null };
+  return { key: createRandomKey(), file, result: null };
 }
 
 export function getFileIds(uploads: Upload[]): string[] {

@@ -1,5 +1,5 @@
 import { useIsRestoring } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLanguagePreference } from '../../i18n/language';
@@ -9,6 +9,11 @@ import { layout } from '../../ui/layout';
 import { sizes, useColors } from '../../ui/theme';
 import { ToastProvider } from '../../ui/toast';
 import { PushListener } from '../reminders/push-listener';
+import { AppStack } from './app-stack';
+import { RequireSupportedVersion } from './require-supported-version';
+
+// Otherwise the splash screen would give way to a blank one while the device state loads.
+void SplashScreen.preventAutoHideAsync();
 
 /** Whether the session, the language and the cached responses have been read from the device. */
 function useIsDeviceStateLoaded(): boolean {
@@ -28,15 +33,24 @@ function useIsDeviceStateLoaded(): boolean {
 export function RootLayout() {
   const colors = useColors();
   const isLoaded = useIsDeviceStateLoaded();
+
+  useEffect(() => {
+    if (isLoaded) SplashScreen.hide();
+  }, [isLoaded]);
+
   return (
     <ToastProvider>
       <View style={[layout.fill, { backgroundColor: colors.surface }]}>
         <View style={styles.column}>
-          {isLoaded && <Stack screenOptions={{ headerShown: false }} />}
+          {isLoaded && (
+            <RequireSupportedVersion>
+              <AppStack />
+              <PushListener />
+            </RequireSupportedVersion>
+          )}
         </View>
       </View>
       <ConfirmationSheet />
-      {isLoaded && <PushListener />}
     </ToastProvider>
   );
 }

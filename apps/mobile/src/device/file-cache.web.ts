@@ -1,0 +1,2 @@
+/** A browser holds picked and downloaded files in memory only. */
+export function deleteCachedFiles(): void {}

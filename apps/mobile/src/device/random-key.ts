@@ -1,0 +1,1 @@
+export { randomUUID as createRandomKey } from 'expo-crypto';
