@@ -1,6 +1,6 @@
 import { addDays } from '@city-gas/rules/calendar';
 import type { OperationContext } from '../../apps/server/src/http/route-context.ts';
-import { findSampleContract } from './customers.ts';
+import { findSampleContract, selectPayerLink } from './customers.ts';
 import { sampleHouseholds } from './households.ts';
 import { neighbours } from './neighbours.ts';
 
@@ -19,12 +19,14 @@ const bookings = [
 export async function loadSampleVisits(context: OperationContext): Promise<void> {
   for (const { household, daysAhead, ...booking } of bookings) {
     const { id: contractId, region, address } = await findSampleContract(context, household);
+    const payer = await selectPayerLink(context, household).executeTakeFirst();
     const date = addDays(context.today, daysAhead);
     await context.db
       .insertInto('visits')
       .values({
         ...booking,
         contractId,
+        userId: payer?.userId,
         region,
         address,
         type: 'safetyCheck',

@@ -22,7 +22,9 @@ function listRoutePatterns(): string[] {
 async function createItemPaths(server: TestServer): Promise<Record<string, string>> {
   const getFirstId = async (table: 'autoDebits' | 'requests' | 'terms') =>
     (await server.db.selectFrom(table).select('id').executeTakeFirstOrThrow()).id;
-  const refusedImport = await importFile(server, 'bills', [BILL_HEADER, 'b-1,1.23E+09,,,,']);
+  const refusedImport = await importFile(server, 'bills', [BILL_HEADER, 'b-1,1.23E+09,,,,'], {
+    isPreview: 'true',
+  });
   return {
     '/auto-debits/:id': `/auto-debits/${await getFirstId('autoDebits')}`,
     '/customers/:no': `/customers/${sampleHouseholds.overdue.customerNo}`,

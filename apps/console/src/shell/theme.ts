@@ -68,17 +68,28 @@ function createComponentOverrides(colors: Colors): RaThemeOptions['components'] 
       },
     },
     RaFilterForm: {
-      styleOverrides: { root: { '&&': { minHeight: 0 }, '@media print': { display: 'none' } } },
+      styleOverrides: {
+        root: {
+          '&&': { minHeight: 0 },
+          '& .MuiTextField-root': { width: 200 },
+          '@media print': { display: 'none' },
+        },
+      },
     },
     MuiTab: { styleOverrides: { root: { minHeight: 42, minWidth: 64, fontSize: 15 } } },
     MuiTableCell: {
       styleOverrides: {
-        root: { borderBottomColor: colors.rule, padding: '10px 12px' },
+        root: ({ theme }) => ({
+          borderBottomColor: colors.rule,
+          padding: '10px 12px',
+          [theme.breakpoints.down('lg')]: { paddingInline: 6 },
+        }),
         head: {
           borderBottomColor: colors.text,
           color: colors.textMuted,
           fontSize: 13,
-          whiteSpace: 'nowrap',
+          lineHeight: 1.3,
+          verticalAlign: 'bottom',
         },
       },
     },

@@ -88,7 +88,15 @@ export function DecisionButtons<State extends string>({
 
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
-    <Stack direction="row" sx={{ display: 'inline-flex', gap: 1 }}>
+    <Stack
+      direction="row"
+      sx={{
+        display: 'inline-flex',
+        flexWrap: { xs: 'wrap', lg: 'nowrap' },
+        justifyContent: 'flex-end',
+        gap: 1,
+      }}
+    >
       {children}
     </Stack>
   );

@@ -53,7 +53,7 @@ interface PageProps extends BlockProps {
 export function Page({ children, listPath, ...heading }: PageProps) {
   const t = useMessages(messages);
   return (
-    <Stack sx={{ gap: 2.5, maxWidth: 1440, p: { xs: 2.5, md: 4 }, '@media print': { p: 0 } }}>
+    <Stack sx={{ gap: 2.5, maxWidth: 1440, p: { xs: 2.5, lg: 4 }, '@media print': { p: 0 } }}>
       <title>{heading.title}</title>
       {listPath && (
         <Button
@@ -61,7 +61,7 @@ export function Page({ children, listPath, ...heading }: PageProps) {
           to={listPath}
           size="small"
           startIcon={<BackIcon />}
-          sx={{ alignSelf: 'start', my: -2, ml: -0.5, displayPrint: 'none' }}
+          sx={{ alignSelf: 'start', mt: -1, mb: -2, ml: -0.5, displayPrint: 'none' }}
         >
           {t.backToList}
         </Button>

@@ -4,6 +4,7 @@ import { CustomerLink } from '../../ui/fields.tsx';
 import { Page } from '../../ui/page.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { useFormat } from '../../ui/use-format.ts';
+import { ContractTerm } from '../customers/contract-fields.tsx';
 import { messages } from './messages.ts';
 import { AreaScheduleButton, ContractScheduleButton } from './schedule-dialogs.tsx';
 
@@ -29,13 +30,14 @@ export function ContractsPage() {
           { label: t.address, render: (contract) => contract.address },
           {
             label: t.term,
-            render: ({ startsOn, endsOn }) =>
-              `${format.date(startsOn)} ~ ${endsOn ? format.date(endsOn) : ''}`,
+            render: (contract) => <ContractTerm contract={contract} />,
           },
           {
             label: t.readingWindow,
             render: ({ readingStartDay, readingEndDay }) =>
-              readingStartDay && readingEndDay && t.readingDays(readingStartDay, readingEndDay),
+              readingStartDay &&
+              readingEndDay &&
+              format.daysOfMonth(readingStartDay, readingEndDay),
           },
           {
             label: t.inspectionDueOn,

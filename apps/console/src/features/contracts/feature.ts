@@ -22,7 +22,7 @@ export const contractsFeature: ConsoleFeature = {
       en: 'A contract cannot end before it starts.',
     },
     scheduleChangeEmpty: {
-      ko: '검침 기간이나 안전점검일을 입력해 주세요.',
+      ko: '검침 기간이나 안전점검 기한을 입력해 주세요.',
       en: 'Enter a reading window or an inspection date.',
     },
     readingScheduleInvalid: {

@@ -4,18 +4,16 @@ export const messages = defineMessages({
   ko: {
     title: '계약과 일정',
     description:
-      '자가검침 기간과 안전점검일을 정합니다. 계약은 자료 올리기나 전입 방문 완료로 등록됩니다.',
-    empty: '계약이 없습니다. 고객번호를 확인하거나 계약 자료를 올리세요.',
+      '자가검침 기간과 안전점검 기한을 정합니다. 계약은 자료 올리기나 전입 방문 완료로 등록됩니다.',
+    empty: '계약이 없습니다. 고객번호를 확인하거나 계약 자료를 올려 주세요.',
     customerNo: '고객번호',
     region: '지역',
     address: '주소',
     term: '계약 기간',
     readingWindow: '자가검침 기간',
-    readingDays: (startDay: number, endDay: number) =>
-      `매월 ${startDay}일 ~ ${endDay < startDay ? '다음 달 ' : ''}${endDay}일`,
     startDay: '검침 시작일 (1~31)',
     endDay: '검침 종료일 (1~31)',
-    inspectionDueOn: '안전점검일',
+    inspectionDueOn: '안전점검 기한',
     schedule: '일정',
     edit: '변경',
     editTitle: (customerNo: string) => `${customerNo} 일정 변경`,
@@ -39,8 +37,6 @@ export const messages = defineMessages({
     address: 'Address',
     term: 'Term',
     readingWindow: 'Reading window',
-    readingDays: (startDay, endDay) =>
-      `Day ${startDay} to ${endDay}${endDay < startDay ? ' of the next month' : ''}`,
     startDay: 'Window opens (1–31)',
     endDay: 'Window closes (1–31)',
     inspectionDueOn: 'Inspection date',

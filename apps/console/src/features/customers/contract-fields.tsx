@@ -4,16 +4,18 @@ import { StateBadge } from '../../ui/state-badge.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { messages } from './messages.ts';
 
-interface ContractProps {
-  contract: Customer['contracts'][number];
-}
+type Contract = Customer['contract'];
 
-export function ContractTerm({ contract: { startsOn, endsOn } }: ContractProps) {
+export function ContractTerm({
+  contract: { startsOn, endsOn },
+}: {
+  contract: Pick<Contract, 'startsOn' | 'endsOn'>;
+}) {
   const format = useFormat();
-  return `${format.date(startsOn)} ~ ${endsOn ? format.date(endsOn) : ''}`;
+  return `${format.date(startsOn)}\u00A0~ ${endsOn ? format.date(endsOn) : ''}`;
 }
 
-export function ContractState({ contract }: ContractProps) {
+export function ContractState({ contract }: { contract: Contract }) {
   const t = useMessages(messages);
   return contract.hasEnded ? (
     <StateBadge tone="neutral" label={t.contractEnded} />

@@ -19,7 +19,7 @@ export const exportsFeature: ConsoleFeature = {
       en: 'The last date is before the first date.',
     },
     exportTooLarge: {
-      ko: '엑셀 시트 하나에 다 들어가지 않습니다. 기간을 줄이거나 CSV를 선택하세요.',
+      ko: '엑셀 시트 하나에 다 들어가지 않습니다. 기간을 줄이거나 CSV를 선택해 주세요.',
       en: 'The rows do not fit in one worksheet. Choose fewer days, or CSV.',
     },
   },

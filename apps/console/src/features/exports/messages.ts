@@ -3,7 +3,7 @@ import { defineMessages } from '../../i18n/messages.ts';
 export const messages = defineMessages({
   ko: {
     title: '자료 내려받기',
-    description: '내려받은 사람과 대상 고객은 접속 기록에 남습니다.',
+    description: '내려받은 사람과 대상 고객은 접근 기록에 남습니다.',
     from: '시작일',
     to: '종료일',
     format: '파일 형식',

@@ -9,7 +9,7 @@ export function RunningOutBanner() {
   const { data } = useApiQuery('GET /office/holidays', {});
   if (!data?.isRunningOut) return null;
   return (
-    <Alert severity="warning" square>
+    <Alert severity="warning" square sx={{ px: { xs: 2.5, lg: 4 } }}>
       {t.runningOut} <PageLink to="/holidays">{t.addNextYear}</PageLink>
     </Alert>
   );

@@ -20,7 +20,7 @@ export function ImportPage() {
     { refetchInterval: ({ state }) => state.data?.state === 'running' && POLL_INTERVAL_MS },
   );
   return (
-    <Page title={t.title}>
+    <Page title={t.title} listPath="/imports">
       <QueryView query={query}>
         {(run) => (
           <Section

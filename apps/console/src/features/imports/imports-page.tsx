@@ -1,8 +1,9 @@
 import { formatNumber } from '@city-gas/rules/format';
-import { type ImportEncoding, type ImportKind, isUploadTooLarge } from '@city-gas/rules/imports';
+import { type ImportEncoding, importKinds, isUploadTooLarge } from '@city-gas/rules/imports';
 import { Alert, Button } from '@mui/material';
 import { useState } from 'react';
 import { useRefresh, useStore } from 'react-admin';
+import { useSearchParams } from 'react-router-dom';
 import { useApiMutation } from '../../api/hooks.ts';
 import { useErrorTranslator } from '../../i18n/errors.ts';
 import { useMessages } from '../../i18n/messages.ts';
@@ -17,7 +18,10 @@ export function ImportsPage() {
   const t = useMessages(messages);
   const translateError = useErrorTranslator();
   const refresh = useRefresh();
-  const [kind, setKind] = useState<ImportKind>('contracts');
+  const [searchParams] = useSearchParams();
+  const [kind, setKind] = useState(
+    importKinds.find((importKind) => importKind === searchParams.get('kind')) ?? 'contracts',
+  );
   const [encoding, setEncoding] = useStore<ImportEncoding>('imports.encoding', 'utf-8');
   const [file, setFile] = useState<File>();
   const [uploadPercent, setUploadPercent] = useState(0);

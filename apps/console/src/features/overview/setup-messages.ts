@@ -4,7 +4,7 @@ export const setupMessages = defineMessages({
   ko: {
     title: '서비스를 열기 전에 할 일',
     progress: (doneCount: number, stepCount: number) =>
-      `${stepCount}가지 중 ${doneCount}가지를 마쳤습니다. 모두 마치면 이 목록은 사라집니다.`,
+      `${stepCount}가지 중 ${stepCount - doneCount}가지가 남았습니다. 모두 마치면 이 목록은 사라집니다.`,
     state: '상태',
     step: '할 일',
     action: '바로 가기',

@@ -37,7 +37,12 @@ export function ReadingQueue({ readings }: { readings: OfficeReading[] }) {
 
   return (
     <Box
-      sx={{ display: 'grid', gridTemplateColumns: { lg: '1fr 1fr' }, gap: 3, alignItems: 'start' }}
+      sx={{
+        display: 'grid',
+        gridTemplateColumns: { md: '4fr 3fr', lg: '1fr 1fr' },
+        gap: 3,
+        alignItems: 'start',
+      }}
     >
       <Box sx={{ minWidth: 0 }}>
         {undecided.length > 0 && (

@@ -14,7 +14,7 @@ function Banner(props: AlertProps) {
       variant={isAlarm ? 'filled' : 'standard'}
       sx={{
         alignItems: 'center',
-        px: 4,
+        px: { xs: 2.5, lg: 4 },
         borderRadius: 0,
         ...(isAlarm && { fontSize: 18, fontWeight: 700 }),
       }}

@@ -2,7 +2,9 @@ import { defineMessages } from '../../i18n/messages.ts';
 
 export const messages = defineMessages({
   ko: {
-    title: '민원 신청',
+    title: '민원',
+    description:
+      '환불, 분할납부, 지침 확인 신청입니다. 종류를 누르면 내용을 보고 답변할 수 있습니다.',
     empty: '해당하는 신청이 없습니다.',
     kind: '종류',
     customerNo: '고객번호',
@@ -42,6 +44,8 @@ export const messages = defineMessages({
   },
   en: {
     title: 'Requests',
+    description:
+      'Refund claims, instalment pledges and meter reviews. Open one to read it and reply.',
     empty: 'No requests match.',
     kind: 'Kind',
     customerNo: 'Customer number',

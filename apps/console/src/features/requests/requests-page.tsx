@@ -16,7 +16,7 @@ export function RequestsPage() {
     requestStates.map((state) => [state, requestStateNames[state][language]]),
   );
   return (
-    <Page title={t.title}>
+    <Page title={t.title} description={t.description}>
       <PagedList
         endpoint="GET /office/requests"
         tabs={{ source: 'state', labels }}

@@ -88,7 +88,12 @@ export function ApiKeysPage() {
     >
       <QueryView query={query}>
         {({ items }) => (
-          <ItemTable items={items} columns={columns} getKey={(apiKey) => apiKey.id} />
+          <ItemTable
+            emptyText={t.noKeys}
+            items={items}
+            columns={columns}
+            getKey={(apiKey) => apiKey.id}
+          />
         )}
       </QueryView>
       {newToken && (

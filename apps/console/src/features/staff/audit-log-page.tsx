@@ -1,7 +1,7 @@
 import type { AuditEntry } from '@city-gas/contract/features/staff';
 import type { Language } from '@city-gas/rules/languages';
 import { unknownActor } from '@city-gas/rules/staff';
-import { Link, Stack } from '@mui/material';
+import { Box, Link, Stack } from '@mui/material';
 import { useState } from 'react';
 import { DateInput, SelectInput, TextInput } from 'react-admin';
 import { useApiQuery } from '../../api/hooks.ts';
@@ -43,10 +43,10 @@ function describeAction(action: string, language: Language): string {
 function ActionCell({ entry }: { entry: AuditEntry }) {
   const language = useLanguage();
   return (
-    <>
+    <Box sx={{ overflowWrap: 'anywhere' }}>
       {describeAction(entry.action, language)}
       {entry.target && <SecondaryText>{formatTarget(entry.target)}</SecondaryText>}
-    </>
+    </Box>
   );
 }
 
@@ -102,7 +102,6 @@ export function AuditLogPage() {
             label={t.actor}
             choices={[...members, ...apiKeys]}
             translateChoice={false}
-            sx={{ minWidth: 240 }}
             alwaysOn
           />,
           <DateInput key="date" source="date" label={t.date} alwaysOn />,

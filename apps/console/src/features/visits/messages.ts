@@ -3,6 +3,7 @@ import { defineMessages } from '../../i18n/messages.ts';
 export const messages = defineMessages({
   ko: {
     title: '방문 예약',
+    description: '확정, 일정 변경, 취소는 고객에게 알립니다. 방문을 마치면 확정 탭에서 완료합니다.',
     tabs: { unconfirmed: '확정 대기', confirmed: '확정', done: '완료', cancelled: '취소' },
     empty: '해당하는 방문이 없습니다.',
     date: '날짜',
@@ -45,6 +46,8 @@ export const messages = defineMessages({
   },
   en: {
     title: 'Visits',
+    description:
+      'Customers are told when you confirm, move or cancel. Complete a visit under Confirmed.',
     tabs: {
       unconfirmed: 'To confirm',
       confirmed: 'Confirmed',

@@ -13,7 +13,7 @@ export function VisitsPage() {
   const columns = useVisitColumns();
   const regionChoices = regions.map((id) => ({ id, name: format.region(id) }));
   return (
-    <Page title={t.title}>
+    <Page title={t.title} description={t.description}>
       <PagedList
         endpoint="GET /office/visits"
         tabs={{ source: 'state', labels: t.tabs }}

@@ -26,7 +26,8 @@ function selectOfficeVisits(db: Database) {
     .selectAll('visits')
     .select([
       'contracts.customerNo',
-      'users.name as contactName',
+      // The booker may have deleted their account.
+      (eb) => eb.fn.coalesce('users.name', 'contracts.payerName').as('contactName'),
       'users.phone as contactPhone',
       'links.id as linkId',
     ]);
