@@ -47,3 +47,14 @@ test('sign-up opens once an admin follows the setup list and publishes the terms
   await getButton(page, 'Read: 서비스 이용약관').click();
   await expect(getVisibleText(page, '제1조 (목적)')).toBeVisible();
 });
+
+test('Escape does not discard a notice that is being written', async ({ page, server }) => {
+  await openConsole(page, server, 'admin', '/notices');
+  await getButton(page, '공지 작성').click();
+  const titleInput = page.getByRole('textbox', { name: /^제목/ });
+  await titleInput.fill('점검 안내');
+
+  await titleInput.press('Escape');
+
+  await expect(titleInput).toHaveValue('점검 안내');
+});

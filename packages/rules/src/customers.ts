@@ -4,6 +4,9 @@ import { acceptValue, refuseWith, type Verdict } from './verdict.ts';
 const MIN_DIGIT_COUNT = 4;
 const MIN_NAME_LENGTH = 2;
 
+/** Addresses have no index, so the address filter applies to at most this many matches of a term. */
+export const MAX_ADDRESS_CANDIDATES = 2000;
+
 export type SearchTerm =
   /** `digits` can also be a whole customer number, which may begin with 0 as a phone number does. */
   | { kind: 'phone'; digits: string }

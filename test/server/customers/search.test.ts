@@ -1,3 +1,4 @@
+import { MAX_ADDRESS_CANDIDATES } from '@city-gas/rules/customers';
 import { expect } from 'vitest';
 import {
   createContract,
@@ -39,6 +40,22 @@ test('a part of the address narrows a common name', async ({ server }) => {
   });
 
   expect(items).toMatchObject([{ customerNo }]);
+});
+
+test('an address cannot narrow a term that has too many matches', async ({ server }) => {
+  const office = await createOfficeClient(server);
+  const contracts = Array.from({ length: MAX_ADDRESS_CANDIDATES + 1 }, (_, index) => ({
+    customerNo: String(7_000_000_000 + index),
+    payerName: '홍길동',
+    region: 'gwangju' as const,
+    address: '서구 온누리로 12',
+    startsOn: '2026-01-01',
+  }));
+  await server.db.insertInto('contracts').values(contracts).execute();
+
+  const search = office('GET /office/customers', { query: { q: '7000', address: '햇살로' } });
+
+  await expect(search).rejects.toMatchObject({ code: 'searchTooBroad', field: 'q' });
 });
 
 test('pages list each customer of one name once', async ({ server }) => {

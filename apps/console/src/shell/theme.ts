@@ -71,7 +71,7 @@ function createComponentOverrides(colors: Colors): RaThemeOptions['components'] 
       styleOverrides: {
         root: {
           '&&': { minHeight: 0 },
-          '& .MuiTextField-root': { width: 200 },
+          '& .MuiTextField-root': { width: 220 },
           '@media print': { display: 'none' },
         },
       },

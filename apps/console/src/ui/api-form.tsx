@@ -61,7 +61,18 @@ export function ApiForm<Key extends WriteKey, Values extends FieldValues>(
           {formError}
         </Alert>
       )}
-      <Stack direction="row" sx={{ justifyContent: 'flex-end', gap: 1, mt: 2 }}>
+      <Stack
+        direction="row"
+        sx={{
+          justifyContent: 'flex-end',
+          gap: 1,
+          position: 'sticky',
+          bottom: 0,
+          zIndex: 1,
+          py: 2,
+          bgcolor: 'background.paper',
+        }}
+      >
         {onClose && <Button onClick={onClose}>{t.close}</Button>}
         <Button
           type="submit"

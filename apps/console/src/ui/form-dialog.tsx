@@ -27,18 +27,20 @@ export function FormDialog<Key extends WriteKey, Values extends FieldValues>({
   maxWidth = 'xs',
   ...form
 }: FormDialogProps<Key, Values> & { onClose: () => void }) {
+  const [hasInput, setHasInput] = useState(false);
   return (
     <Dialog
       open
       fullWidth
       maxWidth={maxWidth}
+      onInput={() => setHasInput(true)}
       onClose={(_, reason) => {
-        // A stray click outside the dialog must not discard what was typed.
-        if (reason !== 'backdropClick') form.onClose();
+        // A stray click outside the dialog, or Escape, must not discard what was typed.
+        if (reason === 'escapeKeyDown' && !hasInput) form.onClose();
       }}
     >
       <DialogTitle>{title}</DialogTitle>
-      <DialogContent>
+      <DialogContent sx={{ pb: 0, scrollPaddingBottom: 72 }}>
         {description && <DialogContentText sx={{ mb: 1.5 }}>{description}</DialogContentText>}
         <ApiForm {...form} />
       </DialogContent>

@@ -142,6 +142,10 @@ export type Customer = z.infer<typeof customer>;
 
 export const errors = {
   searchTermTooShort: { status: 422, title: 'A search needs at least 4 digits or 2 letters.' },
+  searchTooBroad: {
+    status: 422,
+    title: 'Too many contracts match `q` to filter them by `address`.',
+  },
 } satisfies ErrorTable;
 
 export const endpoints = {

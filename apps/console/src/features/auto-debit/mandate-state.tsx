@@ -47,7 +47,7 @@ export function MandateDecisions({ mandate }: { mandate: OfficeAutoDebit }) {
           successMessage: t.rejected,
           isDestructive: true,
           dialog: {
-            title: t.rejectTitle,
+            title: t.rejectTitle(mandate.payerName),
             inputs: reasonInput,
             defaultValues: { rejectionReason: '' },
           },
@@ -56,7 +56,7 @@ export function MandateDecisions({ mandate }: { mandate: OfficeAutoDebit }) {
           label: t.cancel,
           successMessage: t.cancelled,
           isDestructive: true,
-          dialog: { title: t.cancelTitle, description: t.cancelDescription },
+          dialog: { title: t.cancelTitle(mandate.payerName), description: t.cancelDescription },
         },
       }}
     />

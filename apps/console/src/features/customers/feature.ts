@@ -15,6 +15,10 @@ export const customersFeature: ConsoleFeature = {
     { path: '/customers/:no', roles: staffRoles, component: CustomerPage },
   ],
   errors: {
+    searchTooBroad: {
+      ko: '일치하는 고객이 너무 많습니다. 이름이나 고객번호를 더 입력해 주세요.',
+      en: 'Too many customers match. Type more of the name or number.',
+    },
     searchTermTooShort: {
       ko: '숫자는 4자리, 이름은 2자 이상 입력해 주세요.',
       en: 'Enter at least 4 digits or 2 letters.',

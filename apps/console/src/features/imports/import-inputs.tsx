@@ -48,7 +48,7 @@ export function ImportInputs({ selection, isDisabled, isMainAction, onChange }: 
   }
 
   return (
-    <Stack sx={{ gap: 0.5 }}>
+    <Stack sx={{ gap: 0.5, mt: 1 }}>
       <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 1.5, mb: 1 }}>
         <TextField
           select

@@ -24,15 +24,15 @@ function Person({ name, phone }: { name: string | null; phone: string | null }) 
 export function LinkReportsPage() {
   const t = useMessages(messages);
   const format = useFormat();
-  const decisions = {
+  const buildDecisions = (reportedName: string) => ({
     removed: {
       label: t.remove,
       successMessage: t.removed,
       isDestructive: true,
-      dialog: { title: t.removeTitle, description: t.removeDescription },
+      dialog: { title: t.removeTitle(reportedName), description: t.removeDescription },
     },
     dismissed: { label: t.dismiss, successMessage: t.dismissed },
-  };
+  });
   return (
     <Page title={t.title} description={t.description}>
       <PagedList
@@ -68,7 +68,7 @@ export function LinkReportsPage() {
                 endpoint="PATCH /office/link-reports/:id"
                 item={report}
                 transitions={linkReportTransitions}
-                decisions={decisions}
+                decisions={buildDecisions(report.reportedName)}
               />
             ),
           },

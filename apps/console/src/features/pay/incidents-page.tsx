@@ -88,7 +88,11 @@ export function IncidentsPage() {
             align: 'right',
             render: ({ gatewayKrw }) => (gatewayKrw === null ? null : format.won(gatewayKrw)),
           },
-          { label: t.resolution, render: (incident) => <ResolutionCell incident={incident} /> },
+          {
+            label: t.resolution,
+            align: 'right',
+            render: (incident) => <ResolutionCell incident={incident} />,
+          },
         ]}
       />
     </Page>

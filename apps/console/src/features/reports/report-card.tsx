@@ -100,7 +100,7 @@ export function ReportCard({ report }: { report: Report }) {
           <StateBadge tone={toneOfState[report.state]} label={t.states[report.state]} />{' '}
           <strong>{t.kinds[report.kind]}</strong> · {format.dateTime(report.createdAt)}
         </Typography>
-        <Typography variant="h2" component="h3">
+        <Typography variant="h2" component="p">
           {report.location}
         </Typography>
         {report.detail && <Typography>{report.detail}</Typography>}

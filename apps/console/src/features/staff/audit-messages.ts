@@ -38,6 +38,10 @@ export const auditMessages = defineMessages({
 export const actionNames: Record<string, Localized> = {
   'office import': { ko: '명령줄에서 자료 올리기', en: 'Imported on the command line' },
   'office export': { ko: '명령줄에서 자료 내려받기', en: 'Exported on the command line' },
+  'GET /office/centres/:region/days/:date/visits': {
+    ko: '방문 일정표 조회',
+    en: 'Day sheet viewed',
+  },
   'POST /office/session': { ko: '로그인', en: 'Sign-in' },
   'DELETE /office/session': { ko: '로그아웃', en: 'Signed out' },
   'POST /office/setup/complete': { ko: '로그인 설정', en: 'Set up their sign-in' },

@@ -56,7 +56,7 @@ export function DaySheetPage() {
   const selection = useDaySelection();
   const { region, date, daysQuery } = selection;
   const printButton = (
-    <Button variant="contained" onClick={() => window.print()}>
+    <Button variant="contained" disabled={!daysQuery.data} onClick={() => window.print()}>
       {t.print}
     </Button>
   );

@@ -62,7 +62,13 @@ export function VisitButtons({ visit }: { visit: OfficeVisit }) {
   const language = useLanguage();
   if (!isVisitOpen(visit.state)) return null;
 
-  const title = `${visitTypeNames[visit.type][language]} · ${formatVisitTime(visit, language)}`;
+  const title = [
+    visit.contactName,
+    visitTypeNames[visit.type][language],
+    formatVisitTime(visit, language),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const completion = {
     label: t.complete,
     successMessage: t.completed,

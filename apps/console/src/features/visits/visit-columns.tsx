@@ -17,7 +17,14 @@ function StateCell({ visit }: { visit: OfficeVisit }) {
   return (
     <>
       <RecordState state={state} label={visitStateNames[state][language]} />
-      {technician && <SecondaryText>{`${technician.name} (${technician.staffNo})`}</SecondaryText>}
+      {technician && (
+        <SecondaryText>
+          {technician.name}{' '}
+          <Box component="span" sx={{ whiteSpace: 'nowrap' }}>
+            ({technician.staffNo})
+          </Box>
+        </SecondaryText>
+      )}
       {handoverReading !== null && <SecondaryText>{t.reading(handoverReading)}</SecondaryText>}
       {cancelReason && <SecondaryText>{cancelReason}</SecondaryText>}
       {isLinkMissing && <SecondaryText>{t.notLinked}</SecondaryText>}

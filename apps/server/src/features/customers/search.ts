@@ -1,7 +1,8 @@
-import type { SearchTerm } from '@city-gas/rules/customers';
+import { MAX_ADDRESS_CANDIDATES, type SearchTerm } from '@city-gas/rules/customers';
 import { type Expression, sql } from 'kysely';
 import type { Database } from '../../db/connection.ts';
 import { fetchPage } from '../../http/pagination.ts';
+import { RequestError } from '../../http/request-error.ts';
 import type { ParsedInput } from '../../http/route-context.ts';
 
 function matchTerm(term: SearchTerm): Expression<boolean> {
@@ -19,7 +20,7 @@ function matchTerm(term: SearchTerm): Expression<boolean> {
   }
 }
 
-export function searchContracts(
+export async function searchContracts(
   db: Database,
   query: ParsedInput<'GET /office/customers'>['query'],
 ) {
@@ -31,19 +32,22 @@ export function searchContracts(
     .selectFrom(keyedContracts.as('keyedContracts'))
     .selectAll()
     .where(matchTerm(query.q));
+  const columns =
+    query.q.kind === 'namePrefix'
+      ? (['nameKey', 'id'] as const)
+      : (['customerNo', 'startsOn'] as const);
   if (query.address) {
+    const excessMatch = await matches
+      .orderBy(columns[0])
+      .offset(MAX_ADDRESS_CANDIDATES)
+      .limit(1)
+      .executeTakeFirst();
+    if (excessMatch) throw new RequestError('searchTooBroad', { field: 'q' });
     matches = matches.where(
       sql`strpos(replace(address, ' ', ''), ${query.address.replaceAll(' ', '')})`,
       '>',
       0,
     );
   }
-  return fetchPage(
-    matches,
-    {
-      columns: query.q.kind === 'namePrefix' ? ['nameKey', 'id'] : ['customerNo', 'startsOn'],
-      direction: 'asc',
-    },
-    query,
-  );
+  return fetchPage(matches, { columns: [...columns], direction: 'asc' }, query);
 }
