@@ -29,6 +29,6 @@ test('a rate without its decimal point is refused beside its field', async ({ pa
   await getButton(page, '저장').click();
 
   await expect(rateInput).toHaveAccessibleDescription(
-    '1 이상 200 이하, 소수 4자리까지 입력하세요.',
+    '1 이상 200 이하, 소수 4자리까지 입력해 주세요.',
   );
 });

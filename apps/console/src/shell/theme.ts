@@ -1,4 +1,4 @@
-import type { PaletteMode } from '@mui/material';
+import type { PaletteMode, Theme } from '@mui/material';
 import type { RaThemeOptions } from 'react-admin';
 import { type Colors, colorsByMode } from '../ui/colors.ts';
 
@@ -79,7 +79,7 @@ function createComponentOverrides(colors: Colors): RaThemeOptions['components'] 
     MuiTab: { styleOverrides: { root: { minHeight: 42, minWidth: 64, fontSize: 15 } } },
     MuiTableCell: {
       styleOverrides: {
-        root: ({ theme }) => ({
+        root: ({ theme }: { theme: Theme }) => ({
           borderBottomColor: colors.rule,
           padding: '10px 12px',
           [theme.breakpoints.down('lg')]: { paddingInline: 6 },

@@ -4,7 +4,7 @@ import { StateBadge } from '../../ui/state-badge.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { messages } from './messages.ts';
 
-type Contract = Customer['contract'];
+type Contract = Customer['contracts'][number];
 
 export function ContractTerm({
   contract: { startsOn, endsOn },

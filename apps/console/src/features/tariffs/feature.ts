@@ -17,7 +17,7 @@ export const tariffsFeature: ConsoleFeature = {
       en: 'Another tariff starts on this date.',
     },
     tariffValueInvalid: {
-      ko: '%{minimum} 이상 %{maximum} 이하, 소수 %{decimals}자리까지 입력하세요.',
+      ko: '%{minimum} 이상 %{maximum} 이하, 소수 %{decimals}자리까지 입력해 주세요.',
       en: 'Enter %{minimum} to %{maximum}, with at most %{decimals} decimals.',
     },
   },
