@@ -41,7 +41,7 @@ async function findFault(scenario: Scenario, request: RawRequest): Promise<strin
   }
   const { status, contentType } = response;
   // Otherwise a version conflict or a rate limit would keep the next case from the route's logic.
-  if (request.method !== 'GET' && (status < 400 || status === 429)) await scenario.restoreRows();
+  if (status === 429 || (status < 400 && request.method !== 'GET')) await scenario.restoreRows();
   if (status === 429) return findFault(scenario, request);
   // Node's HTTP parser sends the 431, before any route is chosen.
   const isRefusal =
