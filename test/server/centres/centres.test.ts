@@ -8,6 +8,7 @@ const body = {
   name: '나주 고객센터',
   phone: '061-000-1002',
   hours: '평일 09:00~18:00',
+  nameEn: 'Naju Service Centre',
   capacity: { am: 4, pm: 6 },
   closedWeekdays: [0, 6],
 };
@@ -19,7 +20,15 @@ test('a signed-out visitor finds a centre that staff added', async ({ server }) 
 
   expect(await server.api('GET /centres')).toEqual({
     items: [
-      { id: 'naju', region: 'naju', name: body.name, phone: '0610001002', hours: body.hours },
+      {
+        id: 'naju',
+        region: 'naju',
+        name: body.name,
+        phone: '0610001002',
+        hours: body.hours,
+        nameEn: body.nameEn,
+        hoursEn: null,
+      },
     ],
     callCentrePhone: '0620000100',
   });

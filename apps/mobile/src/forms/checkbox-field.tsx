@@ -1,7 +1,6 @@
-import { type FieldValues, useController } from 'react-hook-form';
-import { View } from 'react-native';
+import type { FieldValues } from 'react-hook-form';
 import { Checkbox } from '../ui/checkbox';
-import { type BoundFieldProps, FieldError } from './field';
+import { type BoundFieldProps, UnlabelledField, useField } from './field';
 
 export function CheckboxField<Values extends FieldValues>({
   form,
@@ -9,16 +8,10 @@ export function CheckboxField<Values extends FieldValues>({
   label,
   hint,
 }: BoundFieldProps<Values>) {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { value, onChange, status } = useField({ form, name });
   return (
-    <View>
-      <Checkbox
-        label={label}
-        description={hint}
-        isChecked={field.value}
-        onChange={field.onChange}
-      />
-      <FieldError message={fieldState.error?.message} />
-    </View>
+    <UnlabelledField {...status}>
+      <Checkbox label={label} description={hint} isChecked={value} onChange={onChange} />
+    </UnlabelledField>
   );
 }

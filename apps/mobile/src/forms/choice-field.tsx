@@ -1,6 +1,6 @@
-import { type FieldValues, useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { type Choice, RadioGroup } from '../ui/radio-group';
-import { type BoundFieldProps, Field } from './field';
+import { type BoundFieldProps, Field, useField } from './field';
 
 interface ChoiceFieldProps<Values extends FieldValues> extends BoundFieldProps<Values> {
   choices: readonly Choice<string>[];
@@ -15,10 +15,10 @@ export function ChoiceField<Values extends FieldValues>({
   hint,
   ...groupProps
 }: ChoiceFieldProps<Values>) {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { value, onChange, status } = useField({ form, name });
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <RadioGroup {...groupProps} label={label} value={field.value} onChange={field.onChange} />
+    <Field label={label} hint={hint} {...status}>
+      <RadioGroup {...groupProps} label={label} value={value} onChange={onChange} />
     </Field>
   );
 }

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
-import type { Control, FieldValues, Path } from 'react-hook-form';
+import type { ComponentRef, ReactNode, Ref } from 'react';
+import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Icon } from '../ui/icon';
 import { layout } from '../ui/layout';
@@ -14,7 +14,11 @@ export function FieldError({ message }: { message?: string }) {
   const ref = useScrollIntoView(Boolean(message));
   if (!message) return null;
   return (
-    <View ref={ref} role="alert" style={[layout.row, { gap: spacing.small }]}>
+    <View
+      ref={ref}
+      role="alert"
+      style={[layout.row, { gap: spacing.small, paddingBottom: spacing.small }]}
+    >
       <Icon icon={CircleAlert} color="danger" size={20} />
       <Text variant="caption" color="danger" isBold style={layout.fill}>
         {message}
@@ -33,15 +37,52 @@ export interface BoundFieldProps<Values extends FieldValues> extends FieldProps 
   name: Path<Values>;
 }
 
+interface FieldStatus {
+  error?: string;
+  /** A change scrolls to `error` and announces it again. */
+  submitCount?: number;
+  /** Receives the focus if this is the form's first invalid field. */
+  ref?: Ref<ComponentRef<typeof View>>;
+}
+
+/** Binds a control to its form. Spread `status` on the control's `Field`. */
+export function useField<Values extends FieldValues>({
+  form,
+  name,
+}: Pick<BoundFieldProps<Values>, 'form' | 'name'>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+    formState,
+  } = useController({ control: form.control, name });
+  const status = { ref, error: fieldState.error?.message, submitCount: formState.submitCount };
+  return { value, onChange, onBlur, status };
+}
+
+/** A control with its error below. */
+export function UnlabelledField({
+  error,
+  submitCount,
+  ref,
+  children,
+}: FieldStatus & { children: ReactNode }) {
+  return (
+    <View ref={ref} tabIndex={ref ? -1 : undefined} style={{ gap: spacing.small }}>
+      {children}
+      <FieldError key={submitCount} message={error} />
+    </View>
+  );
+}
+
 /** A control with its label above and its error below. */
 export function Field({
   label,
   hint,
-  error,
   children,
-}: FieldProps & { error?: string; children: ReactNode }) {
+  ...status
+}: FieldProps & FieldStatus & { children: ReactNode }) {
   return (
-    <View style={{ gap: spacing.small }}>
+    <UnlabelledField {...status}>
       <View>
         <Text isBold>{label}</Text>
         {hint ? (
@@ -51,7 +92,6 @@ export function Field({
         ) : null}
       </View>
       {children}
-      <FieldError message={error} />
-    </View>
+    </UnlabelledField>
   );
 }

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../ui/icon';
 import { layout } from '../ui/layout';
@@ -9,7 +9,7 @@ import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 import { useColors } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
-import { type BoundFieldProps, Field } from './field';
+import { type BoundFieldProps, Field, useField } from './field';
 
 /** One of many choices, picked in a sheet. */
 export function SelectField<Values extends FieldValues>({
@@ -21,24 +21,24 @@ export function SelectField<Values extends FieldValues>({
 }: BoundFieldProps<Values> & { choices: readonly Choice<string>[] }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { value, onChange, status } = useField({ form, name });
   const [isOpen, setIsOpen] = useState(false);
-  const selectedLabel = choices.find((choice) => choice.value === field.value)?.label;
+  const selectedLabel = choices.find((choice) => choice.value === value)?.label;
 
-  function selectValue(value: string) {
-    field.onChange(value);
+  function selectValue(chosenValue: string) {
+    onChange(chosenValue);
     setIsOpen(false);
   }
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field label={label} hint={hint} {...status}>
       <Touchable
         aria-label={`${label}: ${selectedLabel ?? t('choose')}`}
         onPress={() => setIsOpen(true)}
         style={[
           layout.row,
           layout.control,
-          { borderColor: fieldState.error ? colors.danger : colors.outline },
+          { borderColor: status.error ? colors.danger : colors.outline },
         ]}
       >
         <Text color={selectedLabel ? 'text' : 'textMuted'} style={layout.fill}>
@@ -51,7 +51,7 @@ export function SelectField<Values extends FieldValues>({
           label={label}
           choices={choices}
           columnCount={2}
-          value={field.value}
+          value={value}
           onChange={selectValue}
         />
       </Sheet>

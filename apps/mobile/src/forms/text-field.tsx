@@ -1,14 +1,14 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { IconButton } from '../ui/icon-button';
 import { layout } from '../ui/layout';
 import { sizes, spacing, useColors } from '../ui/theme';
 import { useTextProps } from '../ui/typography';
-import { type BoundFieldProps, Field } from './field';
+import { type BoundFieldProps, Field, useField } from './field';
 
 export function TextField<Values extends FieldValues>({
   form,
@@ -22,13 +22,15 @@ export function TextField<Values extends FieldValues>({
   const colors = useColors();
   const { style: textStyle, maxFontSizeMultiplier } = useTextProps('body', false);
   const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control: form.control, name });
+    value,
+    onChange,
+    onBlur,
+    status: { ref, error, submitCount },
+  } = useField({ form, name });
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
-    <Field label={label} hint={hint} error={error?.message}>
+    <Field label={label} hint={hint} error={error} submitCount={submitCount}>
       <View style={styles.container}>
         <TextInput
           ref={ref}
@@ -37,7 +39,7 @@ export function TextField<Values extends FieldValues>({
           onBlur={onBlur}
           aria-label={label}
           aria-invalid={Boolean(error)}
-          accessibilityHint={error?.message ?? hint}
+          accessibilityHint={error ?? hint}
           autoCapitalize="none"
           autoCorrect={false}
           secureTextEntry={secureTextEntry && !isRevealed}
@@ -74,7 +76,12 @@ export function TextField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
-  multiline: { minHeight: 120, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 120,
+    textAlignVertical: 'top',
+    // A phone's input grows with its text by default.
+    ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
+  },
   secure: { paddingRight: sizes.mainButton },
   revealButton: { position: 'absolute', right: spacing.tiny },
 });

@@ -49,6 +49,7 @@ export function useAppForm<Values extends FieldValues>({
       message: t('discard.message'),
       confirmLabel: t('discard.confirm'),
       cancelLabel: t('discard.cancel'),
+      isDestructive: true,
     };
     if (!(await askConfirmation(question))) return;
     form.reset();

@@ -3,7 +3,7 @@ const ko = {
   goBack: '돌아가기',
   goHome: '홈으로',
   close: '닫기',
-  choose: '선택하세요',
+  choose: '선택해 주세요',
   chooseOne: '하나를 선택해 주세요.',
   consentRequired: '동의해야 계속할 수 있어요.',
   loading: '불러오는 중',
@@ -18,6 +18,7 @@ const ko = {
   requestFailed: '요청을 처리하지 못했어요. 다시 시도해 주세요.',
   emergencyCall: '가스 냄새 신고 전화 (24시간)',
   cannotCall: '이 기기에서는 전화를 걸 수 없어요. 다른 전화로 {{phone}}에 걸어 주세요.',
+  bankAccount: { bank: '은행', accountNo: '계좌번호', holderName: '예금주' },
   discard: {
     title: '작성을 그만둘까요?',
     message: '지금까지 입력한 내용이 지워져요.',
@@ -63,6 +64,7 @@ const en: typeof ko = {
   requestFailed: 'Request failed, please try again.',
   emergencyCall: 'Smell gas? Call 24 hours',
   cannotCall: 'This device cannot make calls. Dial {{phone}} on another phone.',
+  bankAccount: { bank: 'Bank', accountNo: 'Account number', holderName: 'Account holder' },
   discard: {
     title: 'Leave this form?',
     message: 'What you have entered will be lost.',

@@ -1,4 +1,4 @@
-import type { CalendarDate, Period } from '@city-gas/rules/calendar';
+import { type CalendarDate, getSeoulDate, type Period } from '@city-gas/rules/calendar';
 import {
   formatDate,
   formatDateTime,
@@ -16,6 +16,7 @@ export function useFormat() {
     won: (amountKrw: number) => formatWon(amountKrw, language),
     date: (date: CalendarDate) => formatDate(date, language),
     fullDate: (date: CalendarDate) => formatFullDate(date, language),
+    dayOf: (instant: string) => formatFullDate(getSeoulDate(new Date(instant)), language),
     period: (period: Period) => formatPeriod(period, language),
     month: (period: Period) => formatMonth(period, language),
     dateTime: (instant: string | number) => formatDateTime(new Date(instant), language),

@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
-import { Column, layout } from './layout';
+import { Column, layout, useHasLargeText } from './layout';
+import { useScrollIntoView } from './scroll-area';
 import { Text } from './text';
 import { radius, spacing, useColors } from './theme';
 import { type Tone, tones } from './tones';
@@ -27,14 +28,16 @@ export function Banner({
   const colors = useColors();
   const { color, tint } = tones[tone];
   const isAlert = tone === 'danger';
+  const hasLargeText = useHasLargeText();
+  const ref = useScrollIntoView(isAlert);
   useAnnouncement(isAlert ? message : undefined);
   return (
     <Column
       style={{ backgroundColor: colors[tint], padding: spacing.medium, borderRadius: radius.large }}
     >
-      <View role={isAlert ? 'alert' : 'status'} style={layout.row}>
+      <View ref={ref} role={isAlert ? 'alert' : 'status'} style={!hasLargeText && layout.row}>
         <Icon icon={icon} color={color} />
-        <View style={layout.fill}>
+        <View style={!hasLargeText && layout.fill}>
           {title ? (
             <Text color={color} isBold>
               {title}

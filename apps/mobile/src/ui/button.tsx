@@ -1,24 +1,32 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon } from './icon';
-import { layout } from './layout';
+import { layout, useHasLargeText } from './layout';
 import { Text } from './text';
 import { type ColorName, sizes, spacing, useColors } from './theme';
 import { Touchable } from './touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'link';
 
-const variants: Record<ButtonVariant, { color: ColorName; fill?: ColorName; border?: ColorName }> =
-  {
-    primary: { color: 'onAccent', fill: 'accent', border: 'accent' },
-    secondary: { color: 'text', border: 'outline' },
-    danger: { color: 'danger', fill: 'dangerTint', border: 'danger' },
-    link: { color: 'text' },
-  };
+interface ButtonColors {
+  color: ColorName;
+  fill?: ColorName;
+  border?: ColorName;
+}
+
+const variants: Record<ButtonVariant, ButtonColors> = {
+  primary: { color: 'onAccent', fill: 'accent', border: 'accent' },
+  secondary: { color: 'text', border: 'outline' },
+  danger: { color: 'danger', fill: 'dangerTint', border: 'danger' },
+  link: { color: 'text' },
+};
+
+// Grey instead of dimmed, because the label of a disabled button says what to do first.
+const disabledColors: ButtonColors = { color: 'textMuted', fill: 'surface', border: 'surface' };
 
 export interface ButtonProps {
   label: string;
-  onPress: () => unknown;
+  onPress?: () => unknown;
   /** A screen has one `primary` button. */
   variant?: ButtonVariant;
   icon?: LucideIcon;
@@ -38,10 +46,11 @@ export function Button({
   accessibleName,
 }: ButtonProps) {
   const colors = useColors();
-  const { color, fill, border } = variants[variant];
+  const hasLargeText = useHasLargeText();
+  const { color, fill, border } = isDisabled ? disabledColors : variants[variant];
   return (
     <Touchable
-      onPress={() => void onPress()}
+      onPress={() => void onPress?.()}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
       aria-label={accessibleName}
@@ -49,10 +58,11 @@ export function Button({
         styles.button,
         border && [layout.control, { borderColor: colors[border] }],
         fill && { backgroundColor: colors[fill] },
+        isDisabled && { opacity: 1 },
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isBusy && <Icon icon={icon} color={color} />}
+      {icon && !isBusy && !hasLargeText && <Icon icon={icon} color={color} />}
       <Text
         isBold={variant !== 'link'}
         color={color}

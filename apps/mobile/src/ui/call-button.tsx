@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { buildSettings } from '../build-settings';
 import { openDialler } from '../device/dialler';
 import { Icon } from './icon';
-import { layout } from './layout';
+import { layout, useHasLargeText } from './layout';
 import { Text } from './text';
 import { spacing, useColors } from './theme';
 import { toast } from './toast';
@@ -23,6 +23,7 @@ export function CallButton({
 }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const color = isEmergency ? 'danger' : 'text';
   return (
     <Touchable
@@ -34,7 +35,7 @@ export function CallButton({
       style={[
         layout.row,
         layout.control,
-        { paddingHorizontal: spacing.gutter },
+        !hasLargeText && { paddingHorizontal: spacing.gutter },
         isEmergency
           ? { borderColor: colors.danger, backgroundColor: colors.dangerTint }
           : { borderColor: colors.outline },

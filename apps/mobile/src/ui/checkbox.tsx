@@ -35,7 +35,8 @@ export function Checkbox({
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onChange(!isChecked)}
-      style={[layout.row, styles.row]}
+      // Only the box of a disabled row is greyed, so that its text stays readable.
+      style={[layout.row, styles.row, isDisabled && { opacity: 1 }]}
     >
       <View
         style={[
@@ -43,6 +44,7 @@ export function Checkbox({
           isChecked
             ? { backgroundColor: colors.text, borderColor: colors.text }
             : { borderColor: colors.outline },
+          isDisabled && { backgroundColor: colors.rule, borderColor: colors.rule },
         ]}
       >
         {isChecked && <Icon icon={Check} color="background" size={22} />}

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { Button } from './button';
 import { Sheet } from './sheet';
 import { Text } from './text';
+import { spacing } from './theme';
 
 interface Question {
   title: string;
@@ -35,7 +36,9 @@ export function ConfirmationSheet() {
 
   return (
     <Sheet isOpen title={question.title} onClose={() => answerQuestion(false)}>
-      {question.message ? <Text>{question.message}</Text> : null}
+      {question.message ? (
+        <Text style={{ marginBottom: spacing.small }}>{question.message}</Text>
+      ) : null}
       <Button
         variant={question.isDestructive ? 'danger' : 'primary'}
         label={question.confirmLabel}

@@ -34,7 +34,7 @@ export function Column({
 
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
-    <Column gap="small" style={{ marginTop: spacing.small }}>
+    <Column style={{ marginTop: spacing.small }}>
       <Text variant="heading" headingLevel={2}>
         {title}
       </Text>
@@ -46,13 +46,19 @@ export function Section({ title, children }: { title: string; children: ReactNod
 /** A tinted box that groups a summary. */
 export function Panel({ style, ...props }: ViewProps) {
   const backgroundColor = useColors().surface;
+  const padding = useHasLargeText() ? spacing.medium : spacing.gutter;
   return (
     <Column
       gap="small"
       {...props}
-      style={[{ backgroundColor, padding: spacing.gutter, borderRadius: radius.large }, style]}
+      style={[{ backgroundColor, padding, borderRadius: radius.large }, style]}
     />
   );
+}
+
+/** Whether the text is so large that decoration and fixed bars must give up their space to it. */
+export function useHasLargeText(): boolean {
+  return useFontScale() > 1.5;
 }
 
 /** Whether the screen, measured in characters, is too narrow for text side by side. */

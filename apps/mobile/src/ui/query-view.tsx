@@ -3,12 +3,13 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { describeError } from '../api/errors';
+import { describeError, isRefusal } from '../api/errors';
 import { useIsOnline } from '../api/use-is-online';
 import { useFormat } from '../i18n/use-format';
 import { Banner } from './banner';
 import { Button } from './button';
 import { List } from './rows';
+import { goHome } from './screen';
 import { StatusMessage } from './status-message';
 import { spacing, useColors } from './theme';
 
@@ -48,6 +49,12 @@ export function QueryView<Data>({
           title={t('noConnection')}
           message={t('checkConnection')}
         />
+      );
+    if (isRefusal(error) && error.code === 'notFound')
+      return (
+        <StatusMessage title={describeError(error)}>
+          <Button variant="secondary" label={t('goHome')} onPress={goHome} />
+        </StatusMessage>
       );
     if (error)
       return (

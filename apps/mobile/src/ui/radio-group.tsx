@@ -2,7 +2,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { Icon } from './icon';
-import { Grid, layout } from './layout';
+import { Grid, layout, useHasLargeText } from './layout';
 import { RowText } from './rows';
 import { spacing, useColors } from './theme';
 import { Touchable } from './touchable';
@@ -31,6 +31,7 @@ export function RadioGroup<Value extends string>({
   columnCount = 1,
 }: RadioGroupProps<Value>) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   return (
     <Grid role="radiogroup" aria-label={label} columnCount={columnCount}>
       {choices.map((choice) => {
@@ -46,6 +47,7 @@ export function RadioGroup<Value extends string>({
               layout.row,
               layout.control,
               { flexGrow: 1, gap: spacing.small, borderWidth: 2 },
+              hasLargeText && { paddingHorizontal: spacing.small },
               isSelected
                 ? { borderColor: colors.text, backgroundColor: colors.warningTint }
                 : { borderColor: colors.surface, backgroundColor: colors.surface },

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
-import { layout } from './layout';
+import { layout, useHasLargeText } from './layout';
 import { Text } from './text';
 import { sizes, spacing, useColors } from './theme';
 import { Touchable } from './touchable';
@@ -57,9 +57,10 @@ export function ListRow({
   onPress,
   ...textProps
 }: RowTextProps & { icon?: LucideIcon; onPress?: () => void }) {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon && <Icon icon={icon} />}
+      {icon && !hasLargeText && <Icon icon={icon} />}
       <RowText {...textProps} />
       {onPress && <Icon icon={ChevronRight} color="outline" />}
     </>

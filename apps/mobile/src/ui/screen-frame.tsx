@@ -6,14 +6,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { buildSettings } from '../build-settings';
 import { setPageMetadata } from '../device/page-metadata';
 import { useLanguage } from '../i18n/language';
-import { layout } from './layout';
+import { Column, layout, useHasLargeText } from './layout';
 import { ScrollArea } from './scroll-area';
 import { spacing, useColors } from './theme';
 
 export interface ScreenContentProps {
   title: string;
-  /** The main action. It stays at the bottom of the screen, above the keyboard. */
+  /** The main action. It is fixed above the keyboard, or scrolls with the content at large text. */
   footer?: ReactNode;
+  /** Puts a scrolling `footer` before the content instead of after it. */
+  isFooterFirst?: boolean;
+  /** Links to other screens. They come last, after a scrolling `footer` too. */
+  relatedLinks?: ReactNode;
   children?: ReactNode;
 }
 
@@ -32,11 +36,15 @@ export function ScreenFrame({
   toolbar,
   header,
   footer,
+  isFooterFirst,
+  relatedLinks,
   children,
 }: ScreenFrameProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const language = useLanguage();
+  const isFooterFixed = !useHasLargeText();
+  const scrollingFooter = footer && !isFooterFixed ? <Column gap="small">{footer}</Column> : null;
 
   useFocusEffect(
     useCallback(() => {
@@ -56,9 +64,16 @@ export function ScreenFrame({
       {toolbar}
       <ScrollArea resetKey={title}>
         {header}
-        <View style={styles.content}>{children}</View>
+        <View style={styles.content}>
+          {isFooterFirst && scrollingFooter}
+          {children}
+          {!isFooterFirst && scrollingFooter}
+          {relatedLinks}
+        </View>
       </ScrollArea>
-      {footer ? <View style={[styles.footer, { borderColor: colors.rule }]}>{footer}</View> : null}
+      {footer && isFooterFixed ? (
+        <View style={[styles.footer, { borderColor: colors.rule }]}>{footer}</View>
+      ) : null}
       <View style={{ height: insets.bottom }} />
     </KeyboardAvoidingView>
   );

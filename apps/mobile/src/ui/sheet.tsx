@@ -29,7 +29,7 @@ function SheetContent({ title, onClose, children }: SheetProps) {
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        style={[styles.sheet, { backgroundColor: colors.background }]}
+        style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.rule }]}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.gutter }]}
       >
         <View style={layout.row}>
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     flexGrow: 0,
     width: '100%',
     maxWidth: sizes.maxScreenWidth,
+    borderTopWidth: 1,
     borderTopLeftRadius: radius.large,
     borderTopRightRadius: radius.large,
   },

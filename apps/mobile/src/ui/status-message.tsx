@@ -26,7 +26,7 @@ export function StatusMessage({
 }: StatusMessageProps) {
   const colors = useColors();
   return (
-    <Column style={styles.container}>
+    <Column gap="gutter" style={styles.container}>
       <View style={[styles.iconPlate, { backgroundColor: colors[tones[tone].tint] }]}>
         <Icon icon={icon} color={tones[tone].color} size={36} />
       </View>

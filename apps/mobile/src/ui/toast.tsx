@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Toaster } from 'sonner-native';
 import { layout } from './layout';
+import { TOAST_BOTTOM_OFFSET } from './theme';
 import { useTextProps } from './typography';
 
 export { toast } from 'sonner-native';
@@ -11,7 +12,13 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <GestureHandlerRootView style={layout.fill}>
       {children}
-      <Toaster position="top-center" theme="system" toastOptions={{ titleStyle }} />
+      <Toaster
+        position="bottom-center"
+        offset={TOAST_BOTTOM_OFFSET}
+        theme="system"
+        invert
+        toastOptions={{ titleStyle }}
+      />
     </GestureHandlerRootView>
   );
 }

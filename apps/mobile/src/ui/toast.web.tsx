@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Toaster } from 'sonner';
+import { TOAST_BOTTOM_OFFSET } from './theme';
 import { useTextProps } from './typography';
 
 // sonner-native's documentation recommends sonner in a browser.
@@ -11,8 +12,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <>
       {children}
       <Toaster
-        position="top-center"
+        position="bottom-center"
+        offset={{ bottom: TOAST_BOTTOM_OFFSET }}
+        mobileOffset={{ bottom: TOAST_BOTTOM_OFFSET }}
         theme="system"
+        invert
         toastOptions={{ style: { fontFamily, fontSize, pointerEvents: 'none' } }}
       />
     </>

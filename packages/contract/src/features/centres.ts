@@ -5,7 +5,13 @@ import {
 } from '@city-gas/rules/centres';
 import { z } from 'zod';
 import type { EndpointTable, ErrorTable } from '../endpoint.ts';
-import { createTextInput, phoneInput, region, version } from '../fields.ts';
+import {
+  createOptionalTextInput,
+  createTextInput,
+  phoneInput,
+  region,
+  version,
+} from '../fields.ts';
 import { createListSchema } from '../pagination.ts';
 
 const slotCapacity = z.int().min(0).max(MAX_SLOT_CAPACITY);
@@ -22,6 +28,8 @@ export const centre = z.object({
   name: z.string(),
   phone: z.string(),
   hours: z.string(),
+  nameEn: z.string().nullable(),
+  hoursEn: z.string().nullable(),
 });
 export type Centre = z.infer<typeof centre>;
 
@@ -52,6 +60,8 @@ export const endpoints = {
       name: createTextInput(MAX_CENTRE_NAME_LENGTH),
       phone: phoneInput,
       hours: createTextInput(MAX_CENTRE_HOURS_LENGTH),
+      nameEn: createOptionalTextInput(MAX_CENTRE_NAME_LENGTH),
+      hoursEn: createOptionalTextInput(MAX_CENTRE_HOURS_LENGTH),
       capacity: dayCapacity,
       closedWeekdays,
       version: version.optional().describe('Required to replace an existing centre'),

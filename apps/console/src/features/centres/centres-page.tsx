@@ -24,6 +24,8 @@ const newCentre = {
   name: '',
   phone: '',
   hours: '',
+  nameEn: '',
+  hoursEn: '',
   capacity: { am: 10, pm: 10 },
   closedWeekdays: [0],
 };
@@ -47,6 +49,8 @@ function EditCentreButton({ region, centre }: Area) {
       <TextInput source="name" label={t.name} validate={required()} />
       <TextInput source="phone" label={t.phone} type="tel" validate={required()} />
       <TextInput source="hours" label={t.hours} validate={required()} />
+      <TextInput source="nameEn" label={t.nameEn} />
+      <TextInput source="hoursEn" label={t.hoursEn} />
       <CapacityInputs />
       <CheckboxGroupInput
         source="closedWeekdays"

@@ -17,7 +17,7 @@ const ko = {
     message: '탈퇴하면 되돌릴 수 없어요.',
     label: '네, 탈퇴할게요',
   },
-  done: '탈퇴했어요. 그동안 고마웠습니다.',
+  done: '탈퇴를 마쳤어요. 그동안 이용해 주셔서 감사해요.',
   blocked: '지금은 탈퇴할 수 없어요',
   blockerActions: {
     deletionBlockedByPayment: '납부 내역 보기',

@@ -1,50 +1,15 @@
 import { formatPhone } from '@city-gas/rules/format';
 import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/use-api-query';
-import { useSubmit } from '../../api/use-submit';
-import { SubmitButton } from '../../forms/submit-button';
-import { endSession } from '../../session';
-import { Button } from '../../ui/button';
-import { askConfirmation } from '../../ui/confirmation';
 import { Panel } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { DetailRow, List, ListRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
-
-function SignOutButtons() {
-  const { t } = useTranslation('accounts');
-  const submission = useSubmit('POST /auth/logout', { onSuccess: endSession });
-
-  /** Wipes this device although the server could not revoke the token and unbind push. */
-  async function signOutLocally() {
-    const question = {
-      title: t('signOut.anyway'),
-      message: t('signOut.anywayMessage'),
-      confirmLabel: t('signOut.submit'),
-    };
-    if (await askConfirmation(question)) endSession();
-  }
-
-  return (
-    <>
-      <SubmitButton
-        variant="secondary"
-        icon={LogOut}
-        submission={submission}
-        label={t('signOut.submit')}
-        onPress={() => submission.submit({})}
-      />
-      {submission.error && (
-        <Button variant="link" label={t('signOut.anyway')} onPress={signOutLocally} />
-      )}
-    </>
-  );
-}
+import { SignOutButtons } from './sign-out-buttons';
 
 export function AccountScreen() {
   const { t } = useTranslation('accounts');

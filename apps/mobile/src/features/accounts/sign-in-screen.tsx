@@ -56,6 +56,7 @@ export function SignInScreen() {
     <FaceplateScreen
       title={t('signIn.title')}
       faceplate={<SignInFaceplate hasCallButton={isNarrow} />}
+      relatedLinks={<GuestMenu />}
       footer={
         <SubmitButton submission={submission} label={t('signIn.title')} onPress={submitForm} />
       }
@@ -77,7 +78,7 @@ export function SignInScreen() {
           enterKeyHint="go"
           onSubmitEditing={() => submitForm()}
         />
-        <View style={layout.spread}>
+        <View style={!isNarrow && layout.spread}>
           <Button
             variant="link"
             label={t('recovery.title')}
@@ -91,7 +92,6 @@ export function SignInScreen() {
         </View>
       </Column>
       {!isNarrow && <EmergencyCallButton />}
-      <GuestMenu />
     </FaceplateScreen>
   );
 }

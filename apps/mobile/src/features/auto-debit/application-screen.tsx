@@ -1,42 +1,33 @@
 import type { Link } from '@city-gas/contract/features/links';
 import { parseBirthDate } from '@city-gas/rules/auto-debit';
-import { type BankCode, bankCodes, bankNames, parseAccountNo } from '@city-gas/rules/banks';
+import { type BankCode } from '@city-gas/rules/banks';
 import { getSeoulDate } from '@city-gas/rules/calendar';
-import { MAX_NAME_LENGTH } from '@city-gas/rules/contracts';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { describeRefusal } from '../../api/errors';
 import { useSubmit } from '../../api/use-submit';
-import {
-  createRuleSchema,
-  createTextSchema,
-  requiredChoiceSchema,
-  requiredConsentSchema,
-} from '../../forms/schemas';
-import { SelectField } from '../../forms/select-field';
+import { BankAccountFields, bankAccountSchemas } from '../../forms/bank-account-fields';
+import { createRuleSchema, requiredConsentSchema } from '../../forms/schemas';
 import { SubmitButton } from '../../forms/submit-button';
 import { TextField } from '../../forms/text-field';
 import { useAppForm } from '../../forms/use-app-form';
-import { useLanguage } from '../../i18n/language';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { StatusMessage } from '../../ui/status-message';
+import { CallCentreButton } from '../centres/call-centre-button';
 import { getLinkLabel } from '../links/link-label';
 import { RequireLink } from '../links/require-link';
 import { ConsentField } from '../notices/consent-field';
 import { useCurrentTerms } from '../notices/queries';
 
 const schemas = {
-  bank: requiredChoiceSchema,
-  accountNo: createRuleSchema(parseAccountNo),
-  holderName: createTextSchema(MAX_NAME_LENGTH),
+  ...bankAccountSchemas,
   birthDate: createRuleSchema((input: string) => parseBirthDate(input, getSeoulDate(new Date()))),
   hasAgreed: requiredConsentSchema,
 };
 
 function ApplicationForm({ link }: { link: Link }) {
   const { t } = useTranslation('autoDebit');
-  const language = useLanguage();
   const { query, termsByKind } = useCurrentTerms();
   const form = useAppForm({
     defaultValues: {
@@ -61,7 +52,11 @@ function ApplicationForm({ link }: { link: Link }) {
     return (
       <Screen title={t('form.title')}>
         <QueryView query={query}>
-          {() => <StatusMessage title={describeRefusal('termsNotPublished')} />}
+          {() => (
+            <StatusMessage title={describeRefusal('termsNotPublished')}>
+              <CallCentreButton />
+            </StatusMessage>
+          )}
         </QueryView>
       </Screen>
     );
@@ -80,20 +75,7 @@ function ApplicationForm({ link }: { link: Link }) {
         <SubmitButton submission={submission} label={t('form.submit')} onPress={submitForm} />
       }
     >
-      <SelectField
-        form={form}
-        name="bank"
-        label={t('bank')}
-        choices={bankCodes.map((code) => ({ value: code, label: bankNames[code][language] }))}
-      />
-      <TextField
-        form={form}
-        name="accountNo"
-        label={t('accountNo')}
-        inputMode="numeric"
-        autoComplete="off"
-      />
-      <TextField form={form} name="holderName" label={t('holderName')} />
+      <BankAccountFields form={form} />
       <TextField
         form={form}
         name="birthDate"

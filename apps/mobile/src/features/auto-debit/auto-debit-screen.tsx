@@ -6,9 +6,7 @@ import {
   liveAutoDebitStates,
 } from '@city-gas/rules/auto-debit';
 import { bankNames } from '@city-gas/rules/banks';
-import { getSeoulDate } from '@city-gas/rules/calendar';
 import { router } from 'expo-router';
-import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
 import { describeRefusal } from '../../api/errors';
 import { useApiQuery } from '../../api/use-api-query';
@@ -22,10 +20,11 @@ import { askConfirmation } from '../../ui/confirmation';
 import { Panel } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { DetailRow } from '../../ui/rows';
-import { Screen } from '../../ui/screen';
+import { goHome, Screen } from '../../ui/screen';
 import { StatusMessage } from '../../ui/status-message';
 import { getLinkLabel } from '../links/link-label';
 import { RequireLink } from '../links/require-link';
+import { Introduction } from './introduction';
 
 const stateTones = {
   applied: 'warning',
@@ -35,7 +34,7 @@ const stateTones = {
 } as const;
 
 function MandateSummary({ mandate }: { mandate: AutoDebit }) {
-  const { t } = useTranslation('autoDebit');
+  const { t } = useTranslation(['autoDebit', 'general']);
   const language = useLanguage();
   const format = useFormat();
   const { state, rejectionReason } = mandate;
@@ -50,13 +49,13 @@ function MandateSummary({ mandate }: { mandate: AutoDebit }) {
         {rejectionReason && (
           <DetailRow label={t('reason')} value={debitRejectionNames[rejectionReason][language]} />
         )}
-        <DetailRow label={t('bank')} value={bankNames[mandate.bank][language]} />
-        <DetailRow label={t('accountNo')} value={mandate.accountMasked} />
-        <DetailRow label={t('holderName')} value={mandate.holderName} />
         <DetailRow
-          label={t('requestedOn')}
-          value={format.fullDate(getSeoulDate(new Date(mandate.requestedAt)))}
+          label={t('general:bankAccount.bank')}
+          value={bankNames[mandate.bank][language]}
         />
+        <DetailRow label={t('general:bankAccount.accountNo')} value={mandate.accountMasked} />
+        <DetailRow label={t('general:bankAccount.holderName')} value={mandate.holderName} />
+        <DetailRow label={t('requestedOn')} value={format.dayOf(mandate.requestedAt)} />
       </Panel>
     </>
   );
@@ -87,14 +86,15 @@ function CancelButton({ link }: { link: Link }) {
 }
 
 function MandateScreen({ link }: { link: Link }) {
-  const { t } = useTranslation('autoDebit');
+  const { t } = useTranslation(['autoDebit', 'general']);
   const query = useApiQuery('GET /customers/:no/auto-debit', { params: { no: link.customerNo } });
 
   function renderAction() {
     if (!query.data) return null;
     const { mandate, hasContractEnded } = query.data;
     if (mandate && liveAutoDebitStates.includes(mandate.state)) {
-      return canCancelAutoDebit(mandate.state) && <CancelButton link={link} />;
+      if (canCancelAutoDebit(mandate.state)) return <CancelButton link={link} />;
+      return <Button label={t('general:goHome')} onPress={goHome} />;
     }
     return (
       !hasContractEnded && (
@@ -109,15 +109,7 @@ function MandateScreen({ link }: { link: Link }) {
         {({ mandate, hasContractEnded }) => (
           <>
             {hasContractEnded && <Banner message={describeRefusal('contractEnded')} />}
-            {mandate ? (
-              <MandateSummary mandate={mandate} />
-            ) : (
-              <StatusMessage
-                icon={Landmark}
-                title={t('intro.title')}
-                message={t('intro.message')}
-              />
-            )}
+            {mandate ? <MandateSummary mandate={mandate} /> : <Introduction />}
           </>
         )}
       </QueryView>

@@ -1,14 +1,15 @@
 const ko = {
   title: '자동이체',
-  bank: '은행',
-  accountNo: '계좌번호',
-  holderName: '예금주',
   requestedOn: '신청일',
   reason: '반려 사유',
   apply: '자동이체 신청하기',
   intro: {
     title: '매달 챙기지 않아도 돼요',
-    message: '계좌를 한 번 등록하면 납부 마감일에 요금이 알아서 나가요.',
+    message: '계좌를 한 번 등록하면 요금이 알아서 납부돼요.',
+    account: { title: '계좌만 있으면 돼요', detail: '계좌번호와 예금주 생년월일을 준비해 주세요.' },
+    approval: { title: '등록에 이틀쯤 걸려요', detail: '은행 확인이 끝나면 알려 드려요.' },
+    debit: { title: '납부 마감일에 나가요', detail: '청구서는 지금처럼 미리 볼 수 있어요.' },
+    cancellation: { title: '해지도 앱에서 해요', detail: '등록된 뒤에는 언제든 그만둘 수 있어요.' },
   },
   states: {
     applied: {
@@ -49,15 +50,25 @@ const ko = {
 
 const en: typeof ko = {
   title: 'Auto-debit',
-  bank: 'Bank',
-  accountNo: 'Account number',
-  holderName: 'Account holder',
   requestedOn: 'Applied on',
   reason: 'Reason',
   apply: 'Apply for auto-debit',
   intro: {
     title: 'Never miss a due date',
-    message: 'Register an account once, and each bill is debited on its due date.',
+    message: 'Register a bank account once, and your bills are paid for you.',
+    account: {
+      title: 'All you need is an account',
+      detail: 'Have its number and the holder’s date of birth ready.',
+    },
+    approval: {
+      title: 'Ready in about two working days',
+      detail: 'We tell you when the bank has confirmed it.',
+    },
+    debit: { title: 'Paid on the due date', detail: 'You still see each bill beforehand.' },
+    cancellation: {
+      title: 'Stop it in the app',
+      detail: 'Once it is active, you can stop at any time.',
+    },
   },
   states: {
     applied: {

@@ -71,6 +71,7 @@ export function BillScreen() {
   return (
     <Screen
       title={data ? t('bill.periodTitle', { period: format.period(data.period) }) : t('bill.title')}
+      isFooterFirst
       footer={
         data &&
         isPayable(data.status) && (

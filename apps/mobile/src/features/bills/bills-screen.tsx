@@ -9,6 +9,7 @@ import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { ScreenLink } from '../../ui/screen-link';
 import { StatusMessage } from '../../ui/status-message';
 import { Tabs } from '../../ui/tabs';
 import { ForecastLink } from '../insights/forecast-link';
@@ -46,6 +47,7 @@ function LinkedBillsScreen({ link }: { link: Link }) {
     <Screen
       title={t('title')}
       subtitle={getLinkLabel(link)}
+      isFooterFirst
       footer={
         payableBills.length > 0 && (
           <Button
@@ -84,12 +86,7 @@ function LinkedBillsScreen({ link }: { link: Link }) {
               {bills && view === 'year' && (
                 <YearView customerNo={link.customerNo} year={year} bills={bills} />
               )}
-              <Button
-                variant="secondary"
-                icon={ReceiptText}
-                label={t('history')}
-                onPress={() => router.push('/payments')}
-              />
+              <ScreenLink icon={ReceiptText} title={t('history')} path="/payments" />
             </>
           )
         }

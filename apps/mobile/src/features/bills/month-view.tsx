@@ -44,7 +44,11 @@ export function MonthView({ customerNo, years, latestBills }: MonthViewProps) {
           <YearSection key={year} customerNo={customerNo} year={year} />
         ))}
       {yearCount < years.length && (
-        <Button variant="link" label={t('showMore')} onPress={() => setYearCount(yearCount + 1)} />
+        <Button
+          variant="secondary"
+          label={t('showMore')}
+          onPress={() => setYearCount(yearCount + 1)}
+        />
       )}
     </>
   );

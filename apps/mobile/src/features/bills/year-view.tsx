@@ -69,7 +69,7 @@ export function YearView({
 
   return (
     <Column>
-      <Panel style={{ paddingHorizontal: spacing.medium }}>
+      <Panel style={{ paddingHorizontal: spacing.medium, gap: spacing.gutter }}>
         <View accessible style={{ paddingHorizontal: spacing.small }}>
           <Text color="textMuted">{t('year.total', { year })}</Text>
           <Text variant="amount">{formatValue(sumBills(bills))}</Text>

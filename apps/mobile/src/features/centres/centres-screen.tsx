@@ -1,31 +1,34 @@
 import type { Centre } from '@city-gas/contract/features/centres';
 import type { Region } from '@city-gas/rules/regions';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '../../api/use-api-query';
 import { SelectField } from '../../forms/select-field';
 import { useAppForm } from '../../forms/use-app-form';
+import { useLanguage } from '../../i18n/language';
 import { useIsSignedIn } from '../../session';
 import { Banner } from '../../ui/banner';
-import { CallButton, EmergencyCallButton } from '../../ui/call-button';
+import { EmergencyCallButton } from '../../ui/call-button';
 import { Column, Panel, Section } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { DetailRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useSelectedLink } from '../links/queries';
+import { CallCentreButton } from './call-centre-button';
 import { CentreCallButton } from './centre-call-button';
+import { useCentres } from './queries';
 import { useRegionChoices } from './use-region-choices';
 
 function CentreDetails({ centre }: { centre?: Centre }) {
   const { t } = useTranslation('centres');
+  const isEnglish = useLanguage() === 'en';
   if (!centre) return <Banner message={t('errors.centreMissing')} />;
   return (
     <Column>
       <Panel>
         <Text variant="heading" headingLevel={2}>
-          {centre.name}
+          {(isEnglish && centre.nameEn) || centre.name}
         </Text>
-        <DetailRow label={t('hours')} value={centre.hours} />
+        <DetailRow label={t('hours')} value={(isEnglish && centre.hoursEn) || centre.hours} />
       </Panel>
       <CentreCallButton centre={centre} />
     </Column>
@@ -35,7 +38,7 @@ function CentreDetails({ centre }: { centre?: Centre }) {
 function CentreFinder({ initialRegion }: { initialRegion: Region | null }) {
   const { t } = useTranslation('centres');
   const choices = useRegionChoices();
-  const query = useApiQuery('GET /centres', {}, { isPersisted: true });
+  const query = useCentres();
   const form = useAppForm({
     defaultValues: { region: initialRegion },
     schemas: {},
@@ -45,13 +48,13 @@ function CentreFinder({ initialRegion }: { initialRegion: Region | null }) {
   return (
     <Screen title={t('title')} subtitle={t('subtitle')}>
       <QueryView query={query}>
-        {({ items, callCentrePhone }) => (
+        {({ items }) => (
           <>
             <SelectField form={form} name="region" label={t('area')} choices={choices} />
             {region && <CentreDetails centre={items.find((centre) => centre.region === region)} />}
             <Section title={t('callCentre.title')}>
               <Text color="textMuted">{t('callCentre.message')}</Text>
-              <CallButton label={t('callCentre.call')} phone={callCentrePhone} />
+              <CallCentreButton />
             </Section>
           </>
         )}

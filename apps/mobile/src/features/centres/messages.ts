@@ -13,7 +13,7 @@ const ko = {
 };
 
 const en: typeof ko = {
-  title: 'Find your service centre',
+  title: 'Find a service centre',
   subtitle: 'Choose the city or county where you use gas.',
   area: 'City or county',
   hours: 'Hours',
@@ -24,7 +24,8 @@ const en: typeof ko = {
     call: 'Call the call centre',
   },
   errors: {
-    centreMissing: 'This area has no service centre in the app yet. Please ring the call centre.',
+    centreMissing:
+      'This area has no service centre in the app yet. Please contact the call centre.',
   },
 };
 

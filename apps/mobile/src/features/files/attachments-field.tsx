@@ -1,11 +1,11 @@
 import { checkAttachmentCount, MAX_ATTACHMENT_COUNT } from '@city-gas/rules/requests';
 import { useState } from 'react';
-import { type FieldValues, type Path, useController } from 'react-hook-form';
+import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { describeRefusal } from '../../api/errors';
 import { CameraButton } from '../../device/camera';
 import type { LocalFile } from '../../device/pickers';
-import { Field } from '../../forms/field';
+import { Field, useField } from '../../forms/field';
 import type { AppForm } from '../../forms/use-app-form';
 import { DocumentButton, GalleryButton } from './picker-buttons';
 import { UploadList } from './upload-list';
@@ -24,26 +24,27 @@ export function AttachmentsField<Values extends FieldValues>({
   hint,
 }: AttachmentsFieldProps<Values>) {
   const { t } = useTranslation('files');
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { value, onChange, status } = useField({ form, name });
   const [countError, setCountError] = useState<string>();
-  const isFull = field.value.length >= MAX_ATTACHMENT_COUNT;
+  const isFull = value.length >= MAX_ATTACHMENT_COUNT;
 
   function addFiles(files: LocalFile[]) {
-    // `field.value` is stale here if an upload finished while the picker was open.
+    // `value` is stale here if an upload finished while the picker was open.
     const currentUploads: Upload[] = form.getValues(name);
     const uploads = [...currentUploads, ...files.map(createUpload)];
     const verdict = checkAttachmentCount(uploads);
     setCountError(verdict.ok ? undefined : describeRefusal(verdict.reason, verdict.values));
-    field.onChange(uploads.slice(0, MAX_ATTACHMENT_COUNT));
+    onChange(uploads.slice(0, MAX_ATTACHMENT_COUNT));
   }
 
   return (
     <Field
       label={t('attachments')}
       hint={hint}
-      error={fieldState.error?.message ?? (isFull ? countError : undefined)}
+      {...status}
+      error={status.error ?? (isFull ? countError : undefined)}
     >
-      <UploadList uploads={field.value} onChange={field.onChange} />
+      <UploadList uploads={value} onChange={onChange} />
       <CameraButton
         label={t('takePhoto')}
         hasMeterGuide={false}

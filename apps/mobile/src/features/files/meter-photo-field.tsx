@@ -1,8 +1,8 @@
-import { type FieldValues, useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CameraButton } from '../../device/camera';
 import type { LocalFile } from '../../device/pickers';
-import { type BoundFieldProps, Field } from '../../forms/field';
+import { type BoundFieldProps, Field, useField } from '../../forms/field';
 import { GalleryButton } from './picker-buttons';
 import { UploadList } from './upload-list';
 import { createUpload, type Upload } from './uploads';
@@ -14,20 +14,16 @@ export function MeterPhotoField<Values extends FieldValues>({
   hint,
 }: Omit<BoundFieldProps<Values>, 'label'>) {
   const { t } = useTranslation('files');
-  const { field, fieldState } = useController({ control: form.control, name });
-  const uploads: Upload[] = field.value;
+  const { value, onChange, status } = useField({ form, name });
+  const uploads: Upload[] = value;
 
   function replacePhoto(photo: LocalFile | undefined) {
-    if (photo) field.onChange([createUpload(photo)]);
+    if (photo) onChange([createUpload(photo)]);
   }
 
   return (
-    <Field
-      label={t('meterPhoto')}
-      hint={hint ?? t('meterPhotoHint')}
-      error={fieldState.error?.message}
-    >
-      <UploadList uploads={uploads} onChange={field.onChange} />
+    <Field label={t('meterPhoto')} hint={hint ?? t('meterPhotoHint')} {...status}>
+      <UploadList uploads={uploads} onChange={onChange} />
       <CameraButton
         label={t(uploads.length > 0 ? 'retakePhoto' : 'takePhoto')}
         hasMeterGuide

@@ -77,6 +77,7 @@ export function HomeScreen() {
         </>
       }
       footer={<EmergencyCallButton />}
+      isFooterFirst
     >
       <Tiles />
     </FaceplateScreen>

@@ -13,6 +13,7 @@ import { buildSettings } from '../../build-settings';
 import { List, ListRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { SignOutButtons } from '../accounts/sign-out-buttons';
 
 const menuItems = [
   { name: 'links', icon: House, path: '/links' },
@@ -29,7 +30,7 @@ const menuItems = [
 export function MenuScreen() {
   const { t } = useTranslation('home');
   return (
-    <Screen title={t('menu.title')}>
+    <Screen title={t('menu.title')} footer={<SignOutButtons />}>
       <List>
         {menuItems.map(({ name, icon, path }) => (
           <ListRow

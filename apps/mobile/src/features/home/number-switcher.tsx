@@ -8,13 +8,13 @@ import { selectCustomerNo } from '../../session';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
-import { Column, layout } from '../../ui/layout';
+import { Column, layout, useIsNarrow } from '../../ui/layout';
 import { RadioGroup } from '../../ui/radio-group';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { sizes, spacing, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { getLinkLabel } from '../links/link-label';
+import { getLinkLabel, getLinkName } from '../links/link-label';
 import { useLinks } from '../links/queries';
 
 export function NumberSwitcher({
@@ -27,6 +27,7 @@ export function NumberSwitcher({
   const { t } = useTranslation(['home', 'links']);
   const colors = useColors();
   const links = useLinks().data?.items ?? [];
+  const isNarrow = useIsNarrow();
   const [isOpen, setIsOpen] = useState(false);
   const doesOtherNeedAttention = homeLinks.some(
     (link) => link.customerNo !== selectedLink.customerNo && link.priorityKind !== 'currentBill',
@@ -73,7 +74,7 @@ export function NumberSwitcher({
         ]}
       >
         <Column gap="tiny" style={layout.fill}>
-          <Text>{getLinkLabel(selectedLink)}</Text>
+          <Text>{getLinkLabel(selectedLink, isNarrow ? '\n' : undefined)}</Text>
           {doesOtherNeedAttention && (
             <Badge tone="warning" label={t('switcher.otherNeedsAttention')} />
           )}
@@ -85,8 +86,8 @@ export function NumberSwitcher({
           label={t('switcher.title')}
           choices={links.map((link) => ({
             value: link.customerNo,
-            label: getLinkLabel(link),
-            description: link.address,
+            label: getLinkName(link),
+            description: `${link.customerNo}\n${link.address}`,
             badge: renderBadge(link),
           }))}
           value={selectedLink.customerNo}

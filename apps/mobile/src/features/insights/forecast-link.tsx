@@ -1,16 +1,8 @@
-import { router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button';
+import { ScreenLink } from '../../ui/screen-link';
 
-export function ForecastLink({ variant = 'secondary' }: { variant?: 'secondary' | 'link' }) {
+export function ForecastLink() {
   const { t } = useTranslation('insights');
-  return (
-    <Button
-      variant={variant}
-      icon={Calculator}
-      label={t('forecast.open')}
-      onPress={() => router.push('/forecast')}
-    />
-  );
+  return <ScreenLink icon={Calculator} title={t('forecast.open')} path="/forecast" />;
 }

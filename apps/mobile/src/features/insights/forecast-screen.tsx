@@ -5,16 +5,16 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { describeRefusal } from '../../api/errors';
-import { TextField } from '../../forms/text-field';
 import { useAppForm } from '../../forms/use-app-form';
 import { Banner } from '../../ui/banner';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { StatusMessage } from '../../ui/status-message';
-import { useTextProps } from '../../ui/typography';
 import { getLinkLabel } from '../links/link-label';
 import { RequireLink } from '../links/require-link';
+import { MeterPicture } from '../readings/meter-picture';
 import { PreviousReading } from '../readings/previous-reading';
+import { ReadingField } from '../readings/reading-field';
 import { ValueFeedback } from '../readings/value-feedback';
 import { ForecastResult } from './forecast-result';
 import { useEstimateFacts } from './queries';
@@ -26,7 +26,6 @@ interface ForecastFormProps {
 
 function ForecastForm({ facts, meter }: ForecastFormProps) {
   const { t } = useTranslation('insights');
-  const { fontSize } = useTextProps('title', false).style;
   const form = useAppForm({ defaultValues: { value: '' }, schemas: {}, confirmsDiscard: false });
   const input = useWatch({ control: form.control, name: 'value' });
   const { previous, usualUsageM3 } = meter;
@@ -38,14 +37,13 @@ function ForecastForm({ facts, meter }: ForecastFormProps) {
   return (
     <>
       <PreviousReading meter={{ previous, meterNo: null }} />
-      <TextField
+      <ReadingField
         form={form}
         name="value"
         label={t('forecast.value')}
         hint={t('forecast.hint')}
-        inputMode="numeric"
-        style={{ fontSize, letterSpacing: 4 }}
       />
+      {input === '' && <MeterPicture />}
       {isUnusable && (
         <Banner tone="danger" message={describeRefusal(verdict.reason, verdict.values)} />
       )}

@@ -7,6 +7,6 @@ export function getLinkName(link: Link): string {
 }
 
 /** `어머니 댁 · 0012345678`: the subtitle of a screen that acts on one number. */
-export function getLinkLabel(link: Link): string {
-  return `${getLinkName(link)} · ${link.customerNo}`;
+export function getLinkLabel(link: Link, separator = ' · '): string {
+  return `${getLinkName(link)}${separator}${link.customerNo}`;
 }

@@ -1,5 +1,4 @@
 import type { Member } from '@city-gas/contract/features/links';
-import { getSeoulDate } from '@city-gas/rules/calendar';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiQuery } from '../../api/use-api-query';
@@ -17,7 +16,6 @@ function MemberRow({ customerNo, member }: { customerNo: string; member: Member 
   const format = useFormat();
   const report = useSubmit('POST /customers/:no/members/:id/report');
   const { id, name, isSelf, isReported, linkedAt, lastPaidAt } = member;
-  const formatDay = (instant: string) => format.fullDate(getSeoulDate(new Date(instant)));
 
   async function confirmReport() {
     const question = {
@@ -29,8 +27,8 @@ function MemberRow({ customerNo, member }: { customerNo: string; member: Member 
     if (await askConfirmation(question)) report.submit({ params: { no: customerNo, id } });
   }
 
-  const lines = [t('members.linkedOn', { date: formatDay(linkedAt) })];
-  if (lastPaidAt) lines.push(t('members.lastPaidOn', { date: formatDay(lastPaidAt) }));
+  const lines = [t('members.linkedOn', { date: format.dayOf(linkedAt) })];
+  if (lastPaidAt) lines.push(t('members.lastPaidOn', { date: format.dayOf(lastPaidAt) }));
   return (
     <>
       <ListRow

@@ -112,7 +112,7 @@ const en: typeof ko = {
     linkMismatch: 'Customer number and name do not match.',
     alreadyLinked: 'You have already linked this number.',
     linkLimitReached: 'You can link up to 5 numbers. Remove one first.',
-    linkBlocked: 'This number cannot be linked. Please ring the call centre.',
+    linkBlocked: 'This number cannot be linked. Please contact the call centre.',
   },
 };
 

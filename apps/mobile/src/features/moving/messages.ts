@@ -1,5 +1,5 @@
 const ko = {
-  title: '이사',
+  title: '이사 예약',
   book: '이사 예약하기',
   bookAnother: '다른 이사 예약하기',
   intro: {
@@ -97,14 +97,14 @@ const en: typeof ko = {
     action: 'Pay what is left',
   },
   autoDebit: {
-    title: 'Auto-debit ended',
+    title: 'Ending auto-debit',
     waiting: 'It ends by itself after the move-out visit.',
     actionNeeded: 'Your old home still has auto-debit.',
     done: 'Your old home has no auto-debit.',
     action: 'Go to auto-debit',
   },
   newNumber: {
-    title: 'New number linked',
+    title: 'Your new number',
     waiting: 'We link it for you after the move-in visit.',
     actionNeeded:
       'Your new number is {{customerNo}}. Remove a number that you no longer use, then link it.',

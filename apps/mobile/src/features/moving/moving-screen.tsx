@@ -5,12 +5,14 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Landmark from 'lucide-react-native/icons/landmark';
 import LinkIcon from 'lucide-react-native/icons/link';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/use-api-query';
 import { Button } from '../../ui/button';
 import { QueryView } from '../../ui/query-view';
 import { List, ListRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
+import { ScreenLink } from '../../ui/screen-link';
 import { Checklist } from './checklist';
 
 const stepIcons: Record<MoveStepKind, LucideIcon> = {
@@ -20,15 +22,13 @@ const stepIcons: Record<MoveStepKind, LucideIcon> = {
   newNumber: LinkIcon,
 };
 
-const openMoveForm = () => router.push('/moving/new');
-
 function Introduction() {
   const { t } = useTranslation('moving');
   return (
     <Screen
       title={t('title')}
       subtitle={t('intro.subtitle')}
-      footer={<Button label={t('book')} onPress={openMoveForm} />}
+      footer={<Button label={t('book')} onPress={() => router.push('/moving/new')} />}
     >
       <List>
         {moveStepKinds.map((kind) => (
@@ -56,7 +56,7 @@ export function MovingScreen() {
             {items.map((move) => (
               <Checklist key={move.id} move={move} />
             ))}
-            <Button variant="link" label={t('bookAnother')} onPress={openMoveForm} />
+            <ScreenLink icon={Truck} title={t('bookAnother')} path="/moving/new" />
           </>
         )}
       </QueryView>

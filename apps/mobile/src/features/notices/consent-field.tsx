@@ -19,7 +19,7 @@ export function ConsentField<Values extends FieldValues>({
   const title = getArticleTitle(terms, useLanguage());
   const isSideBySide = !useIsNarrow();
   return (
-    <View style={isSideBySide && layout.row}>
+    <View style={isSideBySide && [layout.row, { alignItems: 'flex-start' }]}>
       <View style={isSideBySide && layout.fill}>
         <CheckboxField {...fieldProps} label={title} />
       </View>

@@ -26,7 +26,7 @@ const en: typeof ko = {
     emptyTitle: 'No terms yet',
     read: 'Read',
     caption: 'Version {{version}} · Effective {{date}}',
-    statuses: { upcoming: 'Upcoming', current: 'In force', superseded: 'Superseded' },
+    statuses: { upcoming: 'Upcoming', current: 'Current', superseded: 'Earlier version' },
   },
   errors: {
     termsNotPublished: 'This is not open yet. Please ask the call centre.',

@@ -1,4 +1,3 @@
-import { getSeoulDate } from '@city-gas/rules/calendar';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
@@ -15,12 +14,7 @@ export function NoticeScreen() {
   return (
     <Screen title={t('title')}>
       <QueryView query={query}>
-        {(notice) => (
-          <ArticleView
-            article={notice}
-            caption={format.fullDate(getSeoulDate(new Date(notice.publishedAt)))}
-          />
-        )}
+        {(notice) => <ArticleView article={notice} caption={format.dayOf(notice.publishedAt)} />}
       </QueryView>
     </Screen>
   );

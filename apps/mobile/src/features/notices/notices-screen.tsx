@@ -1,4 +1,3 @@
-import { getSeoulDate } from '@city-gas/rules/calendar';
 import { getArticleTitle } from '@city-gas/rules/notices';
 import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -26,7 +25,7 @@ export function NoticesScreen() {
         renderItem={(notice) => (
           <ListRow
             title={getArticleTitle(notice, language)}
-            subtitle={format.fullDate(getSeoulDate(new Date(notice.publishedAt)))}
+            subtitle={format.dayOf(notice.publishedAt)}
             onPress={() => router.push(`/notices/${notice.id}`)}
           />
         )}

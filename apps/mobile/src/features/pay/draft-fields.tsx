@@ -5,7 +5,7 @@ import {
   paymentMethods,
 } from '@city-gas/rules/pay';
 import { useTranslation } from 'react-i18next';
-import { Field } from '../../forms/field';
+import { Field, UnlabelledField } from '../../forms/field';
 import { useLanguage } from '../../i18n/language';
 import { useFormat } from '../../i18n/use-format';
 import { Checkbox } from '../../ui/checkbox';
@@ -19,26 +19,28 @@ export function BillSelection({ draft }: { draft: PaymentDraft }) {
   const { t } = useTranslation(['pay', 'bills']);
   const format = useFormat();
   return (
-    <List label={t('bills')}>
-      {draft.owedBills.map((bill) => (
-        <Checkbox
-          key={bill.id}
-          label={format.period(bill.period)}
-          description={t('bills:dueBy', { date: format.date(bill.dueDate) })}
-          value={format.won(bill.owedKrw)}
-          badge={
-            draft.pendingBillIds.includes(bill.id) ? (
-              <PaymentStatusBadge status="pending" />
-            ) : (
-              <BillStatusBadge status={bill.status} />
-            )
-          }
-          isChecked={draft.order.billIds.includes(bill.id)}
-          isDisabled={!draft.selectableBills.includes(bill)}
-          onChange={(isChecked) => draft.setBillSelected(bill.id, isChecked)}
-        />
-      ))}
-    </List>
+    <UnlabelledField {...draft.billsStatus}>
+      <List label={t('bills')}>
+        {draft.owedBills.map((bill) => (
+          <Checkbox
+            key={bill.id}
+            label={format.period(bill.period)}
+            description={t('bills:dueBy', { date: format.date(bill.dueDate) })}
+            value={format.won(bill.owedKrw)}
+            badge={
+              draft.pendingBillIds.includes(bill.id) ? (
+                <PaymentStatusBadge status="pending" />
+              ) : (
+                <BillStatusBadge status={bill.status} />
+              )
+            }
+            isChecked={draft.order.billIds.includes(bill.id)}
+            isDisabled={!draft.selectableBills.includes(bill)}
+            onChange={(isChecked) => draft.setBillSelected(bill.id, isChecked)}
+          />
+        ))}
+      </List>
+    </UnlabelledField>
   );
 }
 
@@ -60,7 +62,7 @@ export function MethodFields({ draft }: { draft: PaymentDraft }) {
         />
       </Field>
       {draft.order.method === 'card' && (
-        <Field label={t('issuer')}>
+        <Field label={t('issuer')} {...draft.issuerStatus}>
           <RadioGroup
             label={t('issuer')}
             columnCount={2}

@@ -1,6 +1,5 @@
 import type { Link } from '@city-gas/contract/features/links';
 import type { Payment } from '@city-gas/contract/features/pay';
-import { getSeoulDate } from '@city-gas/rules/calendar';
 import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +24,7 @@ function PaymentRow({ payment }: { payment: Payment }) {
   }
   return (
     <ListRow
-      title={format.fullDate(getSeoulDate(new Date(payment.approvedAt ?? payment.createdAt)))}
+      title={format.dayOf(payment.approvedAt ?? payment.createdAt)}
       subtitle={subtitleLines.join('\n')}
       value={format.won(payment.amountKrw)}
       badge={<PaymentStatusBadge status={payment.status} />}

@@ -6,7 +6,7 @@ const ko = {
   issuer: '카드사',
   submit: '{{amount}} 납부하기',
   submitWithoutAmount: '납부하기',
-  viewBills: '요금조회 보기',
+  viewBills: '지난 요금 보기',
   empty: {
     title: '납부할 요금이 없어요',
     message: '새 청구서가 나오면 알려 드릴게요.',

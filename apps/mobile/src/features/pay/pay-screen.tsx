@@ -1,11 +1,8 @@
 import type { Link } from '@city-gas/contract/features/links';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeRefusal } from '../../api/errors';
 import { useSubmit } from '../../api/use-submit';
 import { paymentClient } from '../../device/payment-browser';
-import { FieldError } from '../../forms/field';
 import { SubmitButton } from '../../forms/submit-button';
 import { useLanguage } from '../../i18n/language';
 import { useFormat } from '../../i18n/use-format';
@@ -31,8 +28,6 @@ function PayButton({ draft, isDisabled }: { draft: PaymentDraft; isDisabled: boo
   const { t } = useTranslation('pay');
   const format = useFormat();
   const language = useLanguage();
-  const { order, refusal } = draft;
-  const [wasRefused, setWasRefused] = useState(false);
   const submission = useSubmit('POST /payments', {
     async onSuccess(payment) {
       await visitGateway(payment);
@@ -41,27 +36,21 @@ function PayButton({ draft, isDisabled }: { draft: PaymentDraft; isDisabled: boo
   });
 
   function submitOrder(): void {
-    setWasRefused(refusal !== undefined);
-    if (!refusal) submission.submit({ body: { ...order, client: paymentClient, language } });
+    if (!draft.validateOrder()) return;
+    submission.submit({ body: { ...draft.order, client: paymentClient, language } });
   }
 
-  // The refusal is shown here because its field may be scrolled out of view.
   return (
-    <>
-      {wasRefused && refusal && (
-        <FieldError message={describeRefusal(refusal.reason, refusal.values)} />
-      )}
-      <SubmitButton
-        submission={submission}
-        label={
-          order.amountKrw > 0
-            ? t('submit', { amount: format.won(order.amountKrw) })
-            : t('submitWithoutAmount')
-        }
-        isDisabled={isDisabled}
-        onPress={submitOrder}
-      />
-    </>
+    <SubmitButton
+      submission={submission}
+      label={
+        draft.order.amountKrw > 0
+          ? t('submit', { amount: format.won(draft.order.amountKrw) })
+          : t('submitWithoutAmount')
+      }
+      isDisabled={isDisabled}
+      onPress={submitOrder}
+    />
   );
 }
 

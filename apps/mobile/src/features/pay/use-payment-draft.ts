@@ -1,4 +1,5 @@
 import type { Checkout } from '@city-gas/contract/features/pay';
+import type { ErrorCode } from '@city-gas/contract/types';
 import { isPayable } from '@city-gas/rules/bills';
 import {
   type CardIssuer,
@@ -7,7 +8,9 @@ import {
   type PaymentMethod,
   sumOwedKrw,
 } from '@city-gas/rules/pay';
+import type { Verdict } from '@city-gas/rules/verdict';
 import { useState } from 'react';
+import { describeRefusal } from '../../api/errors';
 
 /**
  * The customer's choices on the Pay screen. Only departures from the defaults are stored, so the
@@ -17,6 +20,7 @@ export function usePaymentDraft(checkout: Checkout | undefined) {
   const [deselectedIds, setDeselectedIds] = useState<string[]>([]);
   const [chosenMethod, setMethod] = useState<PaymentMethod>();
   const [chosenIssuer, setIssuer] = useState<CardIssuer>();
+  const [submitCount, setSubmitCount] = useState(0);
 
   const { owedBills = [], pendingPayments = [] } = checkout ?? {};
   const pendingBillIds = pendingPayments.flatMap((payment) => payment.billIds);
@@ -30,14 +34,27 @@ export function usePaymentDraft(checkout: Checkout | undefined) {
     method: chosenMethod ?? checkout?.lastMethod ?? 'card',
     issuer: chosenIssuer ?? checkout?.lastIssuer ?? null,
   };
-  const verdicts = [checkPayment(selectedBills, order), checkIssuer(order.method, order.issuer)];
+  const billsVerdict = checkPayment(selectedBills, order);
+  const issuerVerdict = checkIssuer(order.method, order.issuer);
+  const getFieldStatus = (verdict: Verdict<ErrorCode, unknown>) => ({
+    submitCount,
+    error:
+      submitCount > 0 && !verdict.ok ? describeRefusal(verdict.reason, verdict.values) : undefined,
+  });
 
   return {
     owedBills,
     pendingBillIds,
     selectableBills,
     order,
-    refusal: verdicts.find((verdict) => !verdict.ok),
+    billsStatus: getFieldStatus(billsVerdict),
+    issuerStatus: getFieldStatus(issuerVerdict),
+    /** Shows each refusal beside its field, and returns whether there is none. */
+    validateOrder() {
+      const isValid = billsVerdict.ok && issuerVerdict.ok;
+      setSubmitCount(isValid ? 0 : submitCount + 1);
+      return isValid;
+    },
     setMethod,
     setIssuer,
     setBillSelected: (billId: string, isSelected: boolean) =>

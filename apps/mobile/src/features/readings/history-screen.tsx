@@ -1,6 +1,5 @@
 import type { Link } from '@city-gas/contract/features/links';
 import type { Reading } from '@city-gas/contract/features/readings';
-import { getSeoulDate } from '@city-gas/rules/calendar';
 import { formatUsage } from '@city-gas/rules/format';
 import { readingRejectionTexts, type ReadingState } from '@city-gas/rules/readings';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -35,7 +34,7 @@ function HistoryRow({ reading }: { reading: Reading }) {
   return (
     <Column accessible gap="small" style={{ paddingVertical: spacing.medium }}>
       <View style={layout.spread}>
-        <Text isBold>{format.fullDate(getSeoulDate(new Date(reading.submittedAt)))}</Text>
+        <Text isBold>{format.dayOf(reading.submittedAt)}</Text>
         <DigitWheels value={reading.value} />
       </View>
       <View style={layout.spread}>

@@ -3,23 +3,21 @@ import type { MeterStatus } from '@city-gas/contract/features/readings';
 import { readingRejectionTexts } from '@city-gas/rules/readings';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../forms/text-field';
 import { useLanguage } from '../../i18n/language';
 import { useFormat } from '../../i18n/use-format';
 import { Banner } from '../../ui/banner';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
-import { useTextProps } from '../../ui/typography';
 import { MeterPhotoField } from '../files/meter-photo-field';
 import { UploadSubmitButton } from '../files/upload-submit-button';
 import { EstimatedAmount } from '../insights/estimated-amount';
-import { ForecastLink } from '../insights/forecast-link';
 import { useEstimateFacts } from '../insights/queries';
 import { getLinkLabel } from '../links/link-label';
-import { HistoryLink } from './history-link';
 import { MeterPicture } from './meter-picture';
 import { PendingReviewBanner } from './pending-review-banner';
 import { PreviousReading } from './previous-reading';
+import { ReadingField } from './reading-field';
+import { RelatedLinks } from './related-links';
 import { openMeterReview } from './review-draft';
 import { UsageLine } from './usage-line';
 import { useReadingForm } from './use-reading-form';
@@ -35,7 +33,6 @@ export function ReadingForm({ link, meter, onSent }: ReadingFormProps) {
   const { t } = useTranslation('readings');
   const language = useLanguage();
   const format = useFormat();
-  const { fontSize } = useTextProps('title', false).style;
   const { form, baseline, needsPhoto, submission, submitForm } = useReadingForm(
     link.customerNo,
     meter,
@@ -54,6 +51,7 @@ export function ReadingForm({ link, meter, onSent }: ReadingFormProps) {
     <Screen
       title={t('title')}
       subtitle={getLinkLabel(link)}
+      relatedLinks={<RelatedLinks link={link} />}
       footer={
         <UploadSubmitButton
           form={form}
@@ -75,13 +73,11 @@ export function ReadingForm({ link, meter, onSent }: ReadingFormProps) {
       <PreviousReading meter={meter} />
       <MeterPicture />
       <Column gap="small">
-        <TextField
+        <ReadingField
           form={form}
           name="value"
           label={t('value')}
           hint={meter.window ? t('openUntil', { date: format.date(meter.window.end) }) : undefined}
-          inputMode="numeric"
-          style={{ fontSize, letterSpacing: 4 }}
         />
         <ValueFeedback
           input={value}
@@ -107,8 +103,6 @@ export function ReadingForm({ link, meter, onSent }: ReadingFormProps) {
         name="photos"
         hint={needsPhoto ? undefined : t('form.keepPhotoHint')}
       />
-      <ForecastLink variant="link" />
-      <HistoryLink />
     </Screen>
   );
 }

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { QueryView } from '../../ui/query-view';
 import { goHome, Screen } from '../../ui/screen';
-import { ForecastLink } from '../insights/forecast-link';
 import { getLinkLabel } from '../links/link-label';
 import { RequireLink } from '../links/require-link';
-import { HistoryLink } from './history-link';
 import { useMeterStatus } from './queries';
 import { ReadingForm } from './reading-form';
 import { ReadingSummary } from './reading-summary';
+import { RelatedLinks } from './related-links';
 import { WindowStatus } from './window-status';
 
 function LinkedReadingScreen({ link }: { link: Link }) {
@@ -25,6 +24,7 @@ function LinkedReadingScreen({ link }: { link: Link }) {
     <Screen
       title={t('title')}
       subtitle={getLinkLabel(link)}
+      relatedLinks={query.data && <RelatedLinks link={link} />}
       footer={query.data && <Button label={t('general:goHome')} onPress={goHome} />}
     >
       <QueryView query={query}>
@@ -39,8 +39,6 @@ function LinkedReadingScreen({ link }: { link: Link }) {
                 onPress={() => setIsCorrecting(true)}
               />
             )}
-            {!link.hasEnded && <ForecastLink />}
-            <HistoryLink />
           </>
         )}
       </QueryView>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { describeRefusal } from '../../api/errors';
 import { useFormat } from '../../i18n/use-format';
 import { StatusMessage } from '../../ui/status-message';
+import { CallCentreButton } from '../centres/call-centre-button';
 
 /** Says why the form is not shown: the reading has been sent, or none can be sent now. */
 export function WindowStatus({ meter: { refusal, window } }: { meter: MeterStatus }) {
@@ -15,7 +16,9 @@ export function WindowStatus({ meter: { refusal, window } }: { meter: MeterStatu
       <StatusMessage
         title={describeRefusal(refusal ?? 'readingNotScheduled')}
         message={t('status.askCallCentre')}
-      />
+      >
+        <CallCentreButton />
+      </StatusMessage>
     );
   }
   if (refusal === 'readingWindowClosed') {

@@ -16,7 +16,7 @@ const ko = {
     reading: { title: '자가검침', description: '검침 기간이 시작될 때와 끝나기 전' },
     safety: { title: '안전점검', description: '점검을 받을 때가 되면' },
     visit: { title: '방문 예약', description: '예약 확정과 변경, 방문 하루 전' },
-    request: { title: '신청', description: '환불, 분할납부 등의 처리 결과' },
+    request: { title: '민원 신청', description: '환불, 분할납부 등의 처리 결과' },
   },
   errors: {},
 };
@@ -36,10 +36,10 @@ const en: typeof ko = {
   channels: { push: 'Push', messenger: 'KakaoTalk', sms: 'Text message' },
   types: {
     payment: { title: 'Payments', description: 'New bills, due dates and auto-debit results' },
-    reading: { title: 'Self-reading', description: 'When the window opens and before it closes' },
+    reading: { title: 'Self-reading', description: 'When it is time to read your meter' },
     safety: { title: 'Safety checks', description: 'When an inspection is due' },
     visit: { title: 'Visits', description: 'Confirmations, changes and the day before' },
-    request: { title: 'Requests', description: 'Decisions on refunds, instalments and the like' },
+    request: { title: 'Requests', description: 'Decisions on refunds and instalments' },
   },
   errors: {},
 };

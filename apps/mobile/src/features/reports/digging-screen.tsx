@@ -6,12 +6,15 @@ import { SubmitButton } from '../../forms/submit-button';
 import { useFormat } from '../../i18n/use-format';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { CallButton } from '../../ui/call-button';
 import { goBack, Screen } from '../../ui/screen';
 import { StatusMessage } from '../../ui/status-message';
 import { ReportFields } from './report-fields';
 import { type ReportForm, useReportForm } from './use-report-form';
 
 const DATE_CHOICE_COUNT = 60;
+/** The national excavation centre. */
+const EOCS_PHONE = '16440001';
 
 function StartDateField({ form }: { form: ReportForm }) {
   const { t } = useTranslation('reports');
@@ -43,7 +46,9 @@ export function DiggingScreen() {
           tone="success"
           title={t('digging.sentTitle')}
           message={t('digging.sentMessage')}
-        />
+        >
+          <CallButton label={t('digging.callEocs')} phone={EOCS_PHONE} />
+        </StatusMessage>
       </Screen>
     );
   }

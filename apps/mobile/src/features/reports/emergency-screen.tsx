@@ -18,7 +18,7 @@ const safetySteps = ['closeValves', 'ventilate', 'avoidSparks', 'callOutside'] a
 export function EmergencyScreen() {
   const { t } = useTranslation('reports');
   return (
-    <Screen title={t('title')} footer={<EmergencyCallButton />}>
+    <Screen title={t('title')} footer={<EmergencyCallButton />} isFooterFirst>
       <Panel style={{ gap: spacing.medium }}>
         <Text variant="heading" headingLevel={2}>
           {t('stepsTitle')}

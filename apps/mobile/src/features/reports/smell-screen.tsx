@@ -65,6 +65,7 @@ export function SmellScreen() {
       title={t('gasSmell.title')}
       subtitle={t('gasSmell.notice')}
       footer={hasFailed ? callPrompt : sendButton}
+      isFooterFirst={hasFailed}
     >
       {!hasFailed && <EmergencyCallButton />}
       <ReportFields kind="gasSmell" form={form}>

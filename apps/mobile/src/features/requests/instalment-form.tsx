@@ -80,12 +80,12 @@ export function InstalmentForm({
         }))}
       />
       <TextField form={form} name="body" label={t('instalment.reason')} multiline />
-      <CheckboxField form={form} name="hasPledged" label={t('instalment.pledge')} />
       <AttachmentsField
         form={form}
         name="attachments"
         hint={`${t('instalment.attachmentHint')} ${t('attachmentLimits')}`}
       />
+      <CheckboxField form={form} name="hasPledged" label={t('instalment.pledge')} />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { MeterPhotoField } from '../files/meter-photo-field';
 import { UploadSubmitButton } from '../files/upload-submit-button';
 import { getFileIds, requiredPhotoSchema } from '../files/uploads';
 import { PreviousReading } from '../readings/previous-reading';
+import { ReadingField } from '../readings/reading-field';
 import { useReviewDraft } from '../readings/review-draft';
 import { useRequestSubmission } from './queries';
 
@@ -61,7 +62,7 @@ export function MeterReviewForm({
       }
     >
       <PreviousReading meter={meter} />
-      <TextField form={form} name="readingValue" label={t('readings:value')} inputMode="numeric" />
+      <ReadingField form={form} name="readingValue" label={t('readings:value')} />
       <MeterPhotoField form={form} name="attachments" />
       <TextField form={form} name="body" label={t('meterReview.note')} multiline />
     </Screen>

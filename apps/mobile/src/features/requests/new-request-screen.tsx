@@ -86,7 +86,7 @@ function KindChooser() {
             icon={icon}
             title={requestKindNames[kind][language]}
             subtitle={t(`${kind}.summary`)}
-            onPress={() => router.setParams({ kind })}
+            onPress={() => router.push(`/requests/new?kind=${kind}`)}
           />
         ))}
       </List>

@@ -13,13 +13,14 @@ export function useRequest(id: string) {
   return useApiQuery(REQUEST_KEY, { params: { id } });
 }
 
-/** Files a request, then replaces the form with the request's own screen. */
+/** Files a request, then opens the request's own screen above the list. */
 export function useRequestSubmission(form: SubmittedForm) {
   return useSubmit('POST /customers/:no/requests', {
     form,
     onSuccess(request) {
       queryClient.setQueryData([REQUEST_KEY, { params: { id: request.id } }], request);
-      router.replace(`/requests/${request.id}`);
+      router.dismissTo('/requests');
+      router.push(`/requests/${request.id}`);
     },
   });
 }

@@ -1,6 +1,5 @@
 import type { Link } from '@city-gas/contract/features/links';
-import { type BankCode, bankCodes, bankNames, parseAccountNo } from '@city-gas/rules/banks';
-import { MAX_NAME_LENGTH } from '@city-gas/rules/contracts';
+import { type BankCode } from '@city-gas/rules/banks';
 import {
   checkRefundClaim,
   isRefundExplanationRequired,
@@ -8,16 +7,10 @@ import {
   parseRequestAmount,
 } from '@city-gas/rules/requests';
 import { useTranslation } from 'react-i18next';
-import {
-  createOptionalTextSchema,
-  createRuleSchema,
-  createTextSchema,
-  requiredChoiceSchema,
-} from '../../forms/schemas';
-import { SelectField } from '../../forms/select-field';
+import { BankAccountFields, bankAccountSchemas } from '../../forms/bank-account-fields';
+import { createOptionalTextSchema, createRuleSchema, createTextSchema } from '../../forms/schemas';
 import { TextField } from '../../forms/text-field';
 import { useAppForm } from '../../forms/use-app-form';
-import { useLanguage } from '../../i18n/language';
 import { useFormat } from '../../i18n/use-format';
 import { Banner } from '../../ui/banner';
 import { Panel } from '../../ui/layout';
@@ -40,7 +33,6 @@ export function RefundForm({
   creditKrw: number;
 }) {
   const { t } = useTranslation('requests');
-  const language = useLanguage();
   const format = useFormat();
   const needsExplanation = isRefundExplanationRequired(creditKrw);
   const createBodySchema = needsExplanation ? createTextSchema : createOptionalTextSchema;
@@ -58,9 +50,7 @@ export function RefundForm({
         const amount = parseRequestAmount(input);
         return amount.ok ? checkRefundClaim(amount.value, creditKrw) : amount;
       }),
-      bank: requiredChoiceSchema,
-      accountNo: createRuleSchema(parseAccountNo),
-      holderName: createTextSchema(MAX_NAME_LENGTH),
+      ...bankAccountSchemas,
       body: createBodySchema(MAX_REQUEST_TEXT_LENGTH),
       attachments: optionalUploadsSchema,
     },
@@ -97,14 +87,7 @@ export function RefundForm({
         </Panel>
       )}
       <TextField form={form} name="amountKrw" label={t('refund.amount')} inputMode="numeric" />
-      <SelectField
-        form={form}
-        name="bank"
-        label={t('refund.bank')}
-        choices={bankCodes.map((code) => ({ value: code, label: bankNames[code][language] }))}
-      />
-      <TextField form={form} name="accountNo" label={t('refund.accountNo')} inputMode="numeric" />
-      <TextField form={form} name="holderName" label={t('refund.holderName')} />
+      <BankAccountFields form={form} />
       <TextField
         form={form}
         name="body"

@@ -10,7 +10,7 @@ import { Text } from '../../ui/text';
 import { InstalmentSchedule } from './instalment-schedule';
 
 export function RequestDetails({ request }: { request: ServiceRequest }) {
-  const { t } = useTranslation(['requests', 'readings']);
+  const { t } = useTranslation(['requests', 'readings', 'general']);
   const language = useLanguage();
   const format = useFormat();
   const { amountKrw, bank, holderName, instalmentCount, paymentDay, readingValue, previousValue } =
@@ -27,7 +27,9 @@ export function RequestDetails({ request }: { request: ServiceRequest }) {
             value={`${bankNames[bank][language]} ${request.accountMasked}`}
           />
         )}
-        {holderName !== null && <DetailRow label={t('refund.holderName')} value={holderName} />}
+        {holderName !== null && (
+          <DetailRow label={t('general:bankAccount.holderName')} value={holderName} />
+        )}
         {instalmentCount !== null && (
           <DetailRow
             label={t('details.count')}
@@ -48,11 +50,13 @@ export function RequestDetails({ request }: { request: ServiceRequest }) {
         )}
         <DetailRow label={t('details.customerNo')} value={request.customerNo} />
         <DetailRow label={t('details.createdAt')} value={format.dateTime(request.createdAt)} />
+        {request.body !== null && (
+          <DetailRow label={t('details.body')} value={<Text>{request.body}</Text>} />
+        )}
       </Panel>
       {amountKrw !== null && instalmentCount !== null && (
         <InstalmentSchedule amountKrw={amountKrw} instalmentCount={instalmentCount} />
       )}
-      {request.body !== null && <Text>{request.body}</Text>}
     </Section>
   );
 }

@@ -1,6 +1,5 @@
 import type { Link } from '@city-gas/contract/features/links';
 import type { ServiceRequest } from '@city-gas/contract/features/requests';
-import { getSeoulDate } from '@city-gas/rules/calendar';
 import { requestKindNames, requestStateNames } from '@city-gas/rules/requests';
 import { router } from 'expo-router';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
@@ -23,7 +22,7 @@ function RequestRow({ request }: { request: ServiceRequest }) {
   const language = useLanguage();
   const format = useFormat();
   const { id, kind, state, amountKrw } = request;
-  const date = format.fullDate(getSeoulDate(new Date(request.createdAt)));
+  const date = format.dayOf(request.createdAt);
   return (
     <ListRow
       title={requestKindNames[kind][language]}
@@ -42,6 +41,7 @@ function LinkedRequestsScreen({ link }: { link: Link }) {
     <Screen
       title={t('title')}
       subtitle={getLinkLabel(link)}
+      isFooterFirst
       footer={<Button label={t('create')} onPress={() => router.push('/requests/new')} />}
     >
       <PagedList

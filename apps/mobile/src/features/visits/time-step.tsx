@@ -67,11 +67,7 @@ function TimeAction({ form: { time }, days, onNext, submission }: TimeActionProp
   const language = useLanguage();
   const day = days.data?.items.find(({ date }) => date === time?.date);
   if (!time || !day?.freeSlots.includes(time.slot)) {
-    return (
-      <Text isBold align="center">
-        {t('time.chooseDate')}
-      </Text>
-    );
+    return <Button isDisabled label={t('time.chooseDate')} />;
   }
   const values = { time: formatVisitTime(time, language) };
   return submission ? (

@@ -12,7 +12,7 @@ import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
 import { DigitWheels } from '../../ui/digit-wheels';
 import { Icon } from '../../ui/icon';
-import { Column, layout, Panel, Section } from '../../ui/layout';
+import { Column, layout, Panel, Section, useHasLargeText } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { DetailRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
@@ -21,15 +21,16 @@ import { CentreCallButton } from '../centres/centre-call-button';
 import { CutoffNotice } from './cutoff';
 import { useRouteVisit } from './queries';
 import { VisitActions } from './visit-actions';
-import { VisitPanel, VisitStateBadge } from './visit-summary';
+import { VisitPanel, VisitStateBanner } from './visit-summary';
 
 function TechnicianSection({ technician }: Pick<Visit, 'technician'>) {
   const { t } = useTranslation('visits');
+  const hasLargeText = useHasLargeText();
   return (
     <Section title={t('technician.title')}>
       {technician && (
         <Panel accessible style={layout.row}>
-          <Icon icon={IdCard} size={40} />
+          {!hasLargeText && <Icon icon={IdCard} size={40} />}
           <View style={layout.fill}>
             <Text variant="title">{technician.name}</Text>
             <Text>{t('technician.staffNo', technician)}</Text>
@@ -78,10 +79,7 @@ function VisitDetails({ visit }: { visit: Visit }) {
   const isPastCutoff = isVisitOpen(state) && !visit.isChangeable;
   return (
     <>
-      <Column gap="small">
-        <VisitStateBadge state={state} />
-        <Text>{t(`states.${state}`)}</Text>
-      </Column>
+      <VisitStateBanner state={state} />
       <VisitPanel {...visit} />
       {note ? <DetailRow label={t('note')} value={note} /> : null}
       {cancelReason ? <DetailRow label={t('cancelReason')} value={cancelReason} /> : null}

@@ -9,8 +9,10 @@ import {
   visitTypeNames,
 } from '@city-gas/rules/visits';
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language';
 import { Badge } from '../../ui/badge';
+import { Banner } from '../../ui/banner';
 import { Panel } from '../../ui/layout';
 import { DetailRow, ListRow } from '../../ui/rows';
 import { Text } from '../../ui/text';
@@ -24,9 +26,10 @@ const stateTones: Record<VisitState, Tone> = {
   cancelled: 'neutral',
 };
 
-export function VisitStateBadge({ state }: { state: VisitState }) {
-  const language = useLanguage();
-  return <Badge tone={stateTones[state]} label={visitStateNames[state][language]} />;
+export function VisitStateBanner({ state }: { state: VisitState }) {
+  const { t } = useTranslation('visits');
+  const title = visitStateNames[state][useLanguage()];
+  return <Banner tone={stateTones[state]} title={title} message={t(`states.${state}`)} />;
 }
 
 export function VisitPanel({
@@ -51,7 +54,9 @@ export function VisitRow({ visit }: { visit: Visit }) {
     <ListRow
       title={`${visitTypeNames[visit.type][language]} · ${formatVisitTime(visit, language)}`}
       subtitle={visit.address}
-      badge={<VisitStateBadge state={visit.state} />}
+      badge={
+        <Badge tone={stateTones[visit.state]} label={visitStateNames[visit.state][language]} />
+      }
       onPress={() => router.push(`/visits/${visit.id}`)}
     />
   );

@@ -52,17 +52,16 @@ function PastVisits({ visits }: { visits: Visit[] }) {
 export function VisitsScreen() {
   const { t } = useTranslation('visits');
   const query = useVisits();
+  const pastVisits = query.data?.items.filter(({ state }) => !isVisitOpen(state)) ?? [];
   return (
     <Screen
       title={t('title')}
+      relatedLinks={<PastVisits visits={pastVisits} />}
       footer={<Button label={t('book')} onPress={() => router.push('/visits/new')} />}
     >
       <QueryView query={query}>
         {({ items }) => (
-          <>
-            <UpcomingVisits visits={items.filter(({ state }) => isVisitOpen(state)).reverse()} />
-            <PastVisits visits={items.filter(({ state }) => !isVisitOpen(state))} />
-          </>
+          <UpcomingVisits visits={items.filter(({ state }) => isVisitOpen(state)).reverse()} />
         )}
       </QueryView>
     </Screen>

@@ -1,8 +1,10 @@
 create table centres (
   region region primary key,
   name text not null,
+  name_en text,
   phone text not null,
   hours text not null,
+  hours_en text,
   am_capacity smallint not null check (am_capacity >= 0),
   pm_capacity smallint not null check (pm_capacity >= 0),
   -- 0 for Sunday through 6 for Saturday.
