@@ -4,6 +4,12 @@ import type { Household } from './households.ts';
 import type { Journal } from './journal.ts';
 import type { Random } from './random.ts';
 
+export interface RunSize {
+  paymentCount: number;
+  /** The number of households that act at the same time. */
+  concurrency: number;
+}
+
 export interface Callback {
   paymentId: string;
   status: string;

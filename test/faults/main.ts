@@ -14,9 +14,18 @@ const flags = z
   })
   .parse(values);
 
-const results = await runFaults({
+await using resources = new AsyncDisposableStack();
+process.on('SIGINT', async () => {
+  // Under npm, one Ctrl-C delivers its signal twice.
+  if (resources.disposed) return;
+  await resources.disposeAsync();
+  process.exit(130);
+});
+
+const results = await runFaults(resources, {
   seed: flags.seed,
   paymentCount: flags.payments,
+  concurrency: 100,
   shouldWaitForScheduler: true,
   onPhaseStart: (description) => console.log(`${Math.round(process.uptime())} s: ${description}`),
 });

@@ -7,7 +7,7 @@ import { checkReports } from './checks/reports.ts';
 import { checkWrites } from './checks/writes.ts';
 import { createUnreliableClient } from './client.ts';
 import { startCluster } from './cluster/cluster.ts';
-import type { CheckResult, RunContext } from './context.ts';
+import type { CheckResult, RunContext, RunSize } from './context.ts';
 import { drainWork, waitForScheduler } from './drain.ts';
 import { loadInitialData } from './initial-data.ts';
 import { injectPermanentFaults } from './injectors/providers.ts';
@@ -15,9 +15,8 @@ import { createJournal, type Journal } from './journal.ts';
 import { createRandom } from './random.ts';
 import { runTraffic } from './traffic.ts';
 
-interface RunOptions {
+interface RunOptions extends RunSize {
   seed: number;
-  paymentCount: number;
   /** Takes up to a few minutes of real time. */
   shouldWaitForScheduler: boolean;
   onPhaseStart?: (description: string) => void;
@@ -30,10 +29,9 @@ function summarizeFaults({ faultCounts, unexpectedErrors }: Journal): CheckResul
   };
 }
 
-/** Returns the result of each check, by its title. */
-export async function runFaults(options: RunOptions): Promise<Record<string, CheckResult>> {
+/** Returns the result of each check, by its title. Disposing of `resources` stops the cluster. */
+export async function runFaults(resources: AsyncDisposableStack, options: RunOptions): Promise<Record<string, CheckResult>> {
   const { seed, paymentCount, shouldWaitForScheduler, onPhaseStart } = options;
-  await using resources = new AsyncDisposableStack();
 
   onPhaseStart?.('Starting two servers and two workers');
   const journal = createJournal();
@@ -56,11 +54,11 @@ export async function runFaults(options: RunOptions): Promise<Record<string, Che
     households: [],
     pendingCallbacks: [],
   };
-  await loadInitialData(context, paymentCount);
+  await loadInitialData(context, options);
 
   onPhaseStart?.(`Making ${paymentCount} payments under faults, with seed ${seed}`);
   injectPermanentFaults(cluster.providers);
-  await runTraffic(context, seed, paymentCount);
+  await runTraffic(context, seed, options);
 
   if (shouldWaitForScheduler) {
     onPhaseStart?.('Waiting for the scheduler to close the pending payments');

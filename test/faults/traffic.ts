@@ -4,7 +4,7 @@ import { billingClerkSteps } from './actors/billing-clerk.ts';
 import { customerSteps } from './actors/customer.ts';
 import { deskStaffSteps } from './actors/desk-staff.ts';
 import { reportSmell } from './actors/smell-reporter.ts';
-import type { RunContext, Step } from './context.ts';
+import type { RunContext, RunSize, Step } from './context.ts';
 import { deliverCallback } from './injectors/callbacks.ts';
 import { processFaultSteps } from './injectors/processes.ts';
 import { listOutageSteps, type ProviderName } from './injectors/providers.ts';
@@ -26,11 +26,11 @@ async function advanceClock({ cluster }: RunContext): Promise<void> {
   cluster.clock.advanceTime(0.25);
 }
 
-function listLoops({ cluster }: RunContext): Loop[] {
+function listLoops({ cluster }: RunContext, concurrency: number): Loop[] {
   const providerNames = Object.keys(cluster.providers) as ProviderName[];
   return [
-    ...Array.from({ length: 12 }, () => ({ steps: customerSteps, maxPauseMs: 0 })),
-    ...Array.from({ length: 12 }, () => ({ steps: [deliverCallback], maxPauseMs: 50 })),
+    ...Array.from({ length: concurrency }, () => ({ steps: customerSteps, maxPauseMs: 0 })),
+    ...Array.from({ length: concurrency }, () => ({ steps: [deliverCallback], maxPauseMs: 300 })),
     { steps: billingClerkSteps, maxPauseMs: 2000 },
     { steps: deskStaffSteps, maxPauseMs: 1000 },
     { steps: [reportSmell], maxPauseMs: 2000 },
@@ -41,9 +41,10 @@ function listLoops({ cluster }: RunContext): Loop[] {
 }
 
 /** Runs until `paymentCount` payments have started and every actor and injector has run a round. */
-export async function runTraffic(context: RunContext, seed: number, paymentCount: number) {
+export async function runTraffic(context: RunContext, seed: number, size: RunSize) {
+  const { paymentCount, concurrency } = size;
   const { journal } = context;
-  const loops = listLoops(context);
+  const loops = listLoops(context, concurrency);
   const loopsInFirstRound = new Set(loops);
   const timeoutSignal = AbortSignal.timeout(TRAFFIC_TIMEOUT_MS);
   let errorCount = 0;

@@ -21,7 +21,11 @@ export async function startDatabaseProxy(databaseUrl: string) {
   /** Resets every connection, and refuses new ones until `endOutage`. */
   function startOutage() {
     isOnline = false;
-    for (const client of clients) client.resetAndDestroy();
+    for (const client of clients) {
+      // Resetting a socket that is shutting down leaks its handle, and Node then never exits.
+      if (client.writableEnded) client.destroy();
+      else client.resetAndDestroy();
+    }
   }
 
   return {

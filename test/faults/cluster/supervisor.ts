@@ -7,6 +7,10 @@ import { incrementCount, type Journal } from '../journal.ts';
 
 const entryPath = path.join(import.meta.dirname, 'process-entry.ts');
 
+// With a worker's 12 further connections, the cluster uses about 60 of PostgreSQL's default 100.
+const SERVER_POOL_SIZE = '14';
+const WORKER_POOL_SIZE = '3';
+
 /** The injected faults cause only connection errors and timeouts, never an error from SQL. */
 function recordSqlError(journal: Journal, logLine: string): void {
   if (!logLine.includes('"type":"DatabaseError"')) return;
@@ -27,7 +31,7 @@ export async function startSupervisor(
     const child = await deployment.startProcess({
       role,
       entryPath,
-      environment: { ...environment, PORT: String(port), DATABASE_URL: databaseProxy.url },
+      environment: { ...environment, PORT: String(port), DATABASE_URL: databaseProxy.url, DATABASE_POOL_SIZE: role === 'server' ? SERVER_POOL_SIZE : WORKER_POOL_SIZE },
     });
     const started = { child, url: `http://127.0.0.1:${port}`, isRunning: true };
     child.logLines.on('line', (line) => recordSqlError(journal, line));
