@@ -8,6 +8,8 @@ export interface RunSize {
   paymentCount: number;
   /** The number of households that act at the same time. */
   concurrency: number;
+  /** The mean number of payments between two faults of one injector, and between two imports. */
+  paymentsPerFault: number;
 }
 
 export interface Callback {

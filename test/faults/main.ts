@@ -25,7 +25,8 @@ process.on('SIGINT', async () => {
 const results = await runFaults(resources, {
   seed: flags.seed,
   paymentCount: flags.payments,
-  concurrency: 100,
+  concurrency: 48,
+  paymentsPerFault: 150,
   shouldWaitForScheduler: true,
   onPhaseStart: (description) => console.log(`${Math.round(process.uptime())} s: ${description}`),
 });

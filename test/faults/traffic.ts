@@ -13,38 +13,43 @@ import { createRandom } from './random.ts';
 
 const TRAFFIC_TIMEOUT_MS = 60 * 60_000;
 const MAX_UNEXPECTED_ERROR_COUNT = 100;
+const POLL_INTERVAL_MS = 20;
+const CLOCK_STEP_MINUTES = 0.25;
 
 interface Loop {
   /** One round runs each of these once, in random order. */
   steps: Step[];
-  /** Each step is preceded by a random pause of up to this length. */
-  maxPauseMs: number;
+  /** The mean pause before a step. Counting payments keeps the mix the same on a slow machine. */
+  pausePaymentCount: number;
 }
 
-/** With its loop's pauses, about one business minute passes in each second. */
 async function advanceClock({ cluster }: RunContext): Promise<void> {
-  cluster.clock.advanceTime(0.25);
+  cluster.clock.advanceTime(CLOCK_STEP_MINUTES);
 }
 
-function listLoops({ cluster }: RunContext, concurrency: number): Loop[] {
-  const providerNames = Object.keys(cluster.providers) as ProviderName[];
+function listLoops({ cluster }: RunContext, { concurrency, paymentsPerFault }: RunSize): Loop[] {
+  const outageLoops = (Object.keys(cluster.providers) as ProviderName[]).map((name) => ({
+    steps: listOutageSteps(name),
+    pausePaymentCount: paymentsPerFault,
+  }));
+  const customerLoop = { steps: customerSteps, pausePaymentCount: 0 };
+  const callbackLoop = { steps: [deliverCallback], pausePaymentCount: concurrency / 4 };
   return [
-    ...Array.from({ length: concurrency }, () => ({ steps: customerSteps, maxPauseMs: 0 })),
-    ...Array.from({ length: concurrency }, () => ({ steps: [deliverCallback], maxPauseMs: 300 })),
-    { steps: billingClerkSteps, maxPauseMs: 2000 },
-    { steps: deskStaffSteps, maxPauseMs: 1000 },
-    { steps: [reportSmell], maxPauseMs: 2000 },
-    { steps: [advanceClock], maxPauseMs: 500 },
-    { steps: processFaultSteps, maxPauseMs: 4000 },
-    ...providerNames.map((name) => ({ steps: listOutageSteps(name), maxPauseMs: 6000 })),
+    ...Array.from({ length: concurrency }, () => [customerLoop, callbackLoop]).flat(),
+    ...outageLoops,
+    { steps: processFaultSteps, pausePaymentCount: paymentsPerFault },
+    { steps: billingClerkSteps, pausePaymentCount: paymentsPerFault },
+    { steps: deskStaffSteps, pausePaymentCount: 20 },
+    { steps: [reportSmell], pausePaymentCount: 20 },
+    { steps: [advanceClock], pausePaymentCount: 5 },
   ];
 }
 
 /** Runs until `paymentCount` payments have started and every actor and injector has run a round. */
 export async function runTraffic(context: RunContext, seed: number, size: RunSize) {
-  const { paymentCount, concurrency } = size;
+  const { paymentCount } = size;
   const { journal } = context;
-  const loops = listLoops(context, concurrency);
+  const loops = listLoops(context, size);
   const loopsInFirstRound = new Set(loops);
   const timeoutSignal = AbortSignal.timeout(TRAFFIC_TIMEOUT_MS);
   let errorCount = 0;
@@ -53,11 +58,16 @@ export async function runTraffic(context: RunContext, seed: number, size: RunSiz
   const shouldStop = () =>
     isComplete() || timeoutSignal.aborted || errorCount >= MAX_UNEXPECTED_ERROR_COUNT;
 
+  async function waitForPayments(count: number): Promise<void> {
+    const targetCount = journal.payments.size + count;
+    while (journal.payments.size < targetCount && !shouldStop()) await setTimeout(POLL_INTERVAL_MS);
+  }
+
   async function runLoop(loop: Loop, loopIndex: number): Promise<void> {
     const random = createRandom(`${seed} loop ${loopIndex}`);
     while (true) {
       for (const runStep of random.pickItems(loop.steps)) {
-        await setTimeout(random.drawInteger(0, loop.maxPauseMs));
+        await waitForPayments(random.drawInteger(0, 2 * loop.pausePaymentCount));
         if (shouldStop()) return;
         await runStep({ ...context, random }).catch((error: unknown) => {
           errorCount += 1;
