@@ -30,7 +30,10 @@ function summarizeFaults({ faultCounts, unexpectedErrors }: Journal): CheckResul
 }
 
 /** Returns the result of each check, by its title. Disposing of `resources` stops the cluster. */
-export async function runFaults(resources: AsyncDisposableStack, options: RunOptions): Promise<Record<string, CheckResult>> {
+export async function runFaults(
+  resources: AsyncDisposableStack,
+  options: RunOptions,
+): Promise<Record<string, CheckResult>> {
   const { seed, paymentCount, shouldWaitForScheduler, onPhaseStart } = options;
 
   onPhaseStart?.('Starting two servers and two workers');

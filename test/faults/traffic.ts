@@ -9,7 +9,7 @@ import { deliverCallback } from './injectors/callbacks.ts';
 import { processFaultSteps } from './injectors/processes.ts';
 import { listOutageSteps, type ProviderName } from './injectors/providers.ts';
 import { incrementCount } from './journal.ts';
-import { createRandom } from './random.ts';
+import { createRandom, type Random } from './random.ts';
 
 const TRAFFIC_TIMEOUT_MS = 60 * 60_000;
 const MAX_UNEXPECTED_ERROR_COUNT = 100;
@@ -58,8 +58,10 @@ export async function runTraffic(context: RunContext, seed: number, size: RunSiz
   const shouldStop = () =>
     isComplete() || timeoutSignal.aborted || errorCount >= MAX_UNEXPECTED_ERROR_COUNT;
 
-  async function waitForPayments(count: number): Promise<void> {
-    const targetCount = journal.payments.size + count;
+  async function pauseLoop(loop: Loop, random: Random): Promise<void> {
+    let targetCount = journal.payments.size + random.drawInteger(0, 2 * loop.pausePaymentCount);
+    // The bills can run out after `paymentCount`, and a first round must still finish.
+    if (loopsInFirstRound.has(loop)) targetCount = Math.min(targetCount, paymentCount);
     while (journal.payments.size < targetCount && !shouldStop()) await setTimeout(POLL_INTERVAL_MS);
   }
 
@@ -67,7 +69,7 @@ export async function runTraffic(context: RunContext, seed: number, size: RunSiz
     const random = createRandom(`${seed} loop ${loopIndex}`);
     while (true) {
       for (const runStep of random.pickItems(loop.steps)) {
-        await waitForPayments(random.drawInteger(0, 2 * loop.pausePaymentCount));
+        await pauseLoop(loop, random);
         if (shouldStop()) return;
         await runStep({ ...context, random }).catch((error: unknown) => {
           errorCount += 1;

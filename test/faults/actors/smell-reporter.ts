@@ -1,4 +1,4 @@
-import { createUnreliableClient, allowRefusal } from '../client.ts';
+import { allowRefusal, createUnreliableClient } from '../client.ts';
 import type { RunContext } from '../context.ts';
 import { generateSerial } from '../households.ts';
 

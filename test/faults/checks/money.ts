@@ -27,11 +27,13 @@ async function findUnbackedBills(db: Database): Promise<string[]> {
 async function findUnexplainedIncidents(db: Database): Promise<string[]> {
   const incidents = await db
     .selectFrom('paymentIncidents')
-    .select(['kind', 'orderId'])
+    .leftJoin('payments', 'payments.id', 'paymentId')
+    .select(['kind', 'orderId', 'failureReason'])
     .where('state', '=', 'open')
-    .where('kind', 'not in', ['amountMismatch', 'refundRefused'])
     .execute();
-  return incidents.map(({ kind, orderId }) => `Payment ${orderId} has an open ${kind} incident`);
+  return incidents
+    .filter(({ kind, failureReason }) => kind !== 'refundRefused' && kind !== failureReason)
+    .map(({ kind, orderId }) => `Payment ${orderId} has an open ${kind} incident`);
 }
 
 /** Compares what the gateway kept of each order with the ledger, and the ledger with the bills. */

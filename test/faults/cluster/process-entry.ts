@@ -21,7 +21,9 @@ const providers = {
 const services = createServices(configuration.settings, providers, log);
 
 process.on('SIGUSR2', async () => {
-  await runDueWork(services).catch((error: unknown) => log.error({ err: error }, 'Due work failed'));
+  await runDueWork(services).catch((error: unknown) =>
+    log.error({ err: error }, 'Due work failed'),
+  );
   log.info('Due work finished');
 });
 

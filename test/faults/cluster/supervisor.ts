@@ -31,7 +31,12 @@ export async function startSupervisor(
     const child = await deployment.startProcess({
       role,
       entryPath,
-      environment: { ...environment, PORT: String(port), DATABASE_URL: databaseProxy.url, DATABASE_POOL_SIZE: role === 'server' ? SERVER_POOL_SIZE : WORKER_POOL_SIZE },
+      environment: {
+        ...environment,
+        PORT: String(port),
+        DATABASE_URL: databaseProxy.url,
+        DATABASE_POOL_SIZE: role === 'server' ? SERVER_POOL_SIZE : WORKER_POOL_SIZE,
+      },
     });
     const started = { child, url: `http://127.0.0.1:${port}`, isRunning: true };
     child.logLines.on('line', (line) => recordSqlError(journal, line));
