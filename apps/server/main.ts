@@ -5,7 +5,7 @@ import { startHttpServer } from './production/http-server.ts';
 import { addSenderMetrics, createMetricsServer } from './production/metrics.ts';
 import { createProviders } from './production/providers.ts';
 import { migrateDatabase } from './src/db/migrate.ts';
-import { createLogger } from './src/logging.ts';
+import { createBufferedOutput, createLogger } from './src/logging.ts';
 import { createServices } from './src/services.ts';
 import { startWorker } from './src/worker.ts';
 
@@ -21,7 +21,7 @@ function waitForStopSignal(): Promise<NodeJS.Signals> {
 
 async function runProcess(role: (typeof roles)[number]): Promise<void> {
   const configuration = readEnvironment(process.env, readConfiguration);
-  const log = createLogger(configuration.logLevel);
+  const log = createLogger(configuration.logLevel, createBufferedOutput());
   // Node's own report would print every field of the error, unredacted.
   process.on('uncaughtException', (error) => {
     log.fatal({ err: error }, 'Uncaught exception');

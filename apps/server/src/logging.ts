@@ -1,6 +1,6 @@
 import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
 import pg from 'pg';
-import { type DestinationStream, type Logger, pino } from 'pino';
+import { destination, type DestinationStream, type Logger, pino } from 'pino';
 
 /** Six or more digits, with or without hyphens: a code, a phone, an account or a customer number. */
 const LONG_NUMBER_PATTERN = /(?<![\w-])\d(?:-?\d){5,}(?![\w-])/g;
@@ -27,9 +27,14 @@ function serializeError(error: unknown): object {
   };
 }
 
-/** Creates a logger that writes JSON lines to `destination`, or to standard output. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { err: serializeError } }, destination);
+/** Saves a system call for each request. It flushes on exit, so only a SIGKILL loses the last lines. */
+export function createBufferedOutput(): DestinationStream {
+  return destination({ sync: false, minLength: 8192, periodicFlush: 100 });
+}
+
+/** Creates a logger that writes JSON lines to `output`, or to standard output. */
+export function createLogger(level: string, output?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: serializeError } }, output);
 }
 
 /** Logs one line for each request. It names the route, since a URL can hold personal data. */
