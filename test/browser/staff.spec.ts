@@ -93,7 +93,7 @@ test('the second of two admins who edit one member is told', async ({ page, serv
 
 test('retrying after a lost reply creates one API key', async ({ page, server }) => {
   await openConsole(page, server, 'admin', '/api-keys');
-  await expect(page.getByText('해당하는 항목이 없습니다')).toBeVisible();
+  await expect(page.getByText('만든 API 키가 없습니다')).toBeVisible();
   await getButton(page, 'API 키 만들기').click();
   await page.getByLabel('이름').fill('ERP');
   await page.route(
