@@ -16,6 +16,8 @@ const renderPool = new Piscina<Paper, Uint8Array>({
   maxThreads: 1,
   idleTimeout: 600_000,
   maxQueue: 50,
+  // Without a limit, V8 lets hundreds of megabytes of parsed fonts wait for collection.
+  resourceLimits: { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 24 },
 });
 
 export type PaperContext = OperationContext & { userId: string; query: { language: Language } };
