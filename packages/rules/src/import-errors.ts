@@ -127,6 +127,10 @@ const causeMessages = {
     ko: '이미 {amountKrw}원으로 반영된 수납번호입니다. 수납취소 후 새 번호로 올려 주세요.',
     en: 'This receipt was already recorded with {amountKrw} won. Reverse it, and use a new receipt number.',
   },
+  receiptsTooLarge: {
+    ko: '한 청구서의 수납액 합계는 20억 원을 넘을 수 없습니다.',
+    en: 'The receipts of one bill cannot total more than 2,000,000,000 won.',
+  },
   reversalExceedsReceipts: {
     ko: '취소할 수 있는 창구·자동이체 수납액보다 큽니다.',
     en: 'The reversal exceeds what remains of the bank receipts for this bill.',

@@ -90,6 +90,15 @@ test('a reversal cannot take back money that was paid in the app', async ({ serv
   ).toMatchObject([{ rowNo: 2, cause: 'reversalExceedsReceipts' }]);
 });
 
+test('receipts that would overflow the paid total of a bill are refused', async ({ server }) => {
+  await createScheduledBill(server);
+  const rows = ['R-1', 'R-2', 'R-3'].map((id) => `${id},b-1,bankCounter,900000000,2026-06-15`);
+
+  expect(await previewErrors(server, 'receipts', [RECEIPT_HEADER, ...rows])).toMatchObject([
+    { rowNo: 4, cause: 'receiptsTooLarge' },
+  ]);
+});
+
 test('a recorded receipt cannot change its amount', async ({ server }) => {
   await createScheduledBill(server);
   await importFile(server, 'receipts', [RECEIPT_HEADER, 'R-1,b-1,bankCounter,10000,2026-06-15']);

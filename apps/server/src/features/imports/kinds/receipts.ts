@@ -10,6 +10,9 @@ import { lockBills } from '../../ledger/lock-bills.ts';
 import { postLedgerEntries } from '../../ledger/post-entries.ts';
 import { buildTextArray, type ImportContext, type Importer, refuseRow } from './importer.ts';
 
+/** Keeps `bills.paid_krw` within its `integer` column. */
+const MAX_PAID_KRW = 2_000_000_000;
+
 type ReceiptRow = ImportRow<'receipts'>;
 type Receipt = Pick<ReceiptRow, 'billId' | 'kind' | 'amountKrw'> & { reference: string };
 
@@ -47,6 +50,17 @@ async function findExcessReversals({ db }: ImportContext): Promise<ImportError[]
       where bill_id = bills.id and kind in ('bankCounter', 'autoDebit', 'reversal')
     ))
     order by row_no
+    limit ${MAX_LISTED_ERROR_COUNT}`.execute(db);
+  return rows;
+}
+
+async function findExcessTotals({ db }: ImportContext): Promise<ImportError[]> {
+  const { rows } = await sql<ImportError>`
+    select max(row_no) as row_no, 'amountKrw' as "column", 'receiptsTooLarge' as cause, '{}'::json as "values"
+    from staged_rows join bills on bills.id = staged_rows.bill_id
+    group by bills.id
+    having bills.paid_krw + sum(staged_rows.amount_krw) > ${MAX_PAID_KRW}
+    order by 1
     limit ${MAX_LISTED_ERROR_COUNT}`.execute(db);
   return rows;
 }
@@ -126,6 +140,9 @@ export const receiptImporter: Importer<'receipts'> = {
     };
   },
 
-  findConflicts: findExcessReversals,
+  findConflicts: async (context) => [
+    ...(await findExcessReversals(context)),
+    ...(await findExcessTotals(context)),
+  ],
   applyStagedRows: postStagedReceipts,
 };
