@@ -42,6 +42,27 @@ export function getCurrentOrNextWindow(
   }
 }
 
+interface ScheduledContract {
+  startsOn: CalendarDate;
+  readingStartDay: number | null;
+  readingEndDay: number | null;
+}
+
+/**
+ * Returns a contract's current or next window, or `null` if it has no schedule. Until the contract
+ * starts the meter is someone else's, so no window opens before that date.
+ */
+export function getContractWindow(
+  contract: ScheduledContract,
+  today: CalendarDate,
+): ReadingWindow | null {
+  const { startsOn, readingStartDay: startDay, readingEndDay: endDay } = contract;
+  if (startDay === null || endDay === null) return null;
+  if (startsOn <= today) return getCurrentOrNextWindow({ startDay, endDay }, today);
+  const { start, end } = getCurrentOrNextWindow({ startDay, endDay }, startsOn);
+  return { start: start < startsOn ? startsOn : start, end };
+}
+
 export function isWindowOpen(window: ReadingWindow, today: CalendarDate): boolean {
   return window.start <= today && today <= window.end;
 }

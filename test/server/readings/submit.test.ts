@@ -133,3 +133,18 @@ test('the next tenant of the number sees neither the reading nor its photo', asy
   expect(history.items).toEqual([]);
   await expect(download).rejects.toMatchObject({ code: 'notFound' });
 });
+
+test('no window opens before the contract starts', async ({ server }) => {
+  const { api, params } = await createHousehold(server, {
+    startsOn: '2026-06-18',
+    readingStartDay: 15,
+    readingEndDay: 20,
+  });
+
+  const submission = api('POST /customers/:no/readings', { params, body: { value: 10 } });
+
+  await expect(submission).rejects.toMatchObject({
+    code: 'readingWindowClosed',
+    values: { opensOn: '2026-06-18' },
+  });
+});

@@ -1,6 +1,6 @@
 import type { MeterStatus } from '@city-gas/contract/features/readings';
 import { getPeriod, type Period } from '@city-gas/rules/calendar';
-import { getCurrentOrNextWindow } from '@city-gas/rules/reading-window';
+import { getContractWindow } from '@city-gas/rules/reading-window';
 import { checkSubmissionWindow } from '@city-gas/rules/readings';
 import { getUsualUsageM3 } from '@city-gas/rules/readings-value';
 import type { Database } from '../../db/connection.ts';
@@ -35,8 +35,8 @@ export async function loadMeterFacts(
     .selectAll()
     .where('id', '=', contractId)
     .executeTakeFirstOrThrow();
-  const { readingStartDay: startDay, readingEndDay: endDay, endsOn, meterNo } = contract;
-  const window = startDay && endDay ? getCurrentOrNextWindow({ startDay, endDay }, today) : null;
+  const { endsOn, meterNo } = contract;
+  const window = getContractWindow(contract, today);
   const windowStart = window?.start ?? today;
   const row = await selectReadings(db)
     .where('contractId', '=', contractId)
