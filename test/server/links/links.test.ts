@@ -127,3 +127,11 @@ test('an account can link at most 20 times a day', async ({ server }) => {
 
   await expect(linkNumber(user, contract)).rejects.toMatchObject({ code: 'rateLimited' });
 });
+
+test('the account names its default number', async ({ server }) => {
+  const { api, params } = await createHousehold(server);
+
+  await api('PUT /links/:no/default', { params });
+
+  expect((await api('GET /me')).defaultCustomerNo).toBe(params.no);
+});

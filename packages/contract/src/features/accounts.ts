@@ -43,6 +43,7 @@ const account = z.object({
   name: z.string(),
   phone: z.string().nullable(),
   language,
+  defaultCustomerNo: z.string().nullable(),
   createdAt: instant,
 });
 export type Account = z.infer<typeof account>;

@@ -8,8 +8,12 @@ const createDeletedError = () => new RequestError('unauthenticated');
 export async function getAccount(db: Database, userId: string): Promise<Account> {
   const user = await db
     .selectFrom('users')
-    .select(['id', 'source', 'loginId', 'name', 'phone', 'language', 'createdAt'])
-    .where('id', '=', userId)
+    .leftJoin('links', (join) =>
+      join.on('links.userId', '=', userId).onRef('links.customerNo', '=', 'defaultCustomerNo'),
+    )
+    .select(['users.id', 'source', 'loginId', 'name', 'phone', 'language', 'createdAt'])
+    .select('links.customerNo as defaultCustomerNo')
+    .where('users.id', '=', userId)
     .executeTakeFirstOrThrow(createDeletedError);
   return { ...user, createdAt: user.createdAt.toISOString() };
 }
