@@ -24,8 +24,8 @@ export function CreateNoticeButton() {
       submitLabel={t.publish}
       successMessage={t.created}
     >
-      <ArticleInputs />
       <DateInput source="publishOn" label={t.publishOn} helperText={t.publishOnHint} />
+      <ArticleInputs />
     </FormDialogButton>
   );
 }
@@ -54,8 +54,8 @@ export function EditNoticeButton({ notice }: { notice: Notice }) {
       submitLabel={t.save}
       successMessage={t.saved}
     >
-      <ArticleInputs />
       <DateInput source="publishOn" label={t.publishOn} />
+      <ArticleInputs />
     </FormDialogButton>
   );
 }

@@ -35,8 +35,8 @@ export function PublishTermsButton({ baseVersion }: { baseVersion?: Terms }) {
         choices={termsKinds.map((kind) => ({ id: kind, name: t.kinds[kind] }))}
         validate={required()}
       />
-      <ArticleInputs />
       <DateInput source="effectiveOn" label={t.effectiveOn} helperText={t.effectiveOnHint} />
+      <ArticleInputs />
     </FormDialogButton>
   );
 }
