@@ -1,9 +1,8 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['packages/**/*.test.ts', 'test/**/*.test.ts'],
-    exclude: ['**/node_modules/**', 'test/phone/**', 'test/s3/**'],
     globalSetup: 'test/support/template-database.ts',
     // Far from Seoul, so that any dependence on the host's time zone fails a test.
     env: { TZ: 'America/Los_Angeles' },
@@ -11,5 +10,21 @@ export default defineConfig({
     isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // PostgreSQL allows 100 connections by default, and the fault run alone takes about 60.
+    maxWorkers: Math.min(availableParallelism(), 4),
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['packages/**/*.test.ts', 'test/**/*.test.ts'],
+          exclude: ['**/node_modules/**', 'test/{phone,s3,faults}/**'],
+        },
+      },
+      {
+        extends: true,
+        test: { name: 'faults', include: ['test/faults/*.test.ts'], sequence: { groupOrder: 1 } },
+      },
+    ],
   },
 });
