@@ -7,7 +7,7 @@ import type { TestServer } from '../support/test-server.ts';
 import { CONTRACT_ENDS_ON, type seedHousehold } from './seed-household.ts';
 import type { RequestHeaders } from './send-request.ts';
 
-export function buildBearerHeaders({ token }: { token: string }): RequestHeaders {
+function buildBearerHeaders({ token }: { token: string }): RequestHeaders {
   return { authorization: `Bearer ${token}` };
 }
 

@@ -13,7 +13,7 @@ export const newAccount = {
   password: 'warm kitchen table',
 };
 
-export function findLatestCode(inbox: Pick<InboxMessage, 'to' | 'text'>[], phone: string) {
+function findLatestCode(inbox: Pick<InboxMessage, 'to' | 'text'>[], phone: string) {
   return inbox.findLast((message) => message.to === phone)?.text.match(/\b\d{6}\b/)?.[0];
 }
 

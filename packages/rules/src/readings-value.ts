@@ -46,7 +46,7 @@ function isUsageUnusual(usageM3: number, usualUsageM3: number | null): boolean {
   return usageM3 > usual * UNUSUAL_USAGE_FACTOR + UNUSUAL_USAGE_MARGIN_M3;
 }
 
-export function checkReadingBounds(
+function checkReadingBounds(
   value: number,
   previousValue: number | null,
 ): Verdict<'readingBelowPrevious' | 'readingTooHigh', number> {

@@ -21,7 +21,7 @@ interface FormDialogProps<Key extends WriteKey, Values extends FieldValues> exte
 }
 
 /** An `ApiForm` in an open dialog. With no inputs it is a confirmation. */
-export function FormDialog<Key extends WriteKey, Values extends FieldValues>({
+function FormDialog<Key extends WriteKey, Values extends FieldValues>({
   title,
   description,
   maxWidth = 'xs',
