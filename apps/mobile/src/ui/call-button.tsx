@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { buildSettings } from '../build-settings';
 import { openDialler } from '../device/dialler';
 import { Icon } from './icon';
-import { layout, useHasLargeText } from './layout';
+import { layout } from './layout';
 import { Text } from './text';
-import { spacing, useColors } from './theme';
+import { useColors } from './theme';
 import { toast } from './toast';
 import { Touchable } from './touchable';
 
@@ -23,7 +23,6 @@ export function CallButton({
 }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const hasLargeText = useHasLargeText();
   const color = isEmergency ? 'danger' : 'text';
   return (
     <Touchable
@@ -35,7 +34,6 @@ export function CallButton({
       style={[
         layout.row,
         layout.control,
-        !hasLargeText && { paddingHorizontal: spacing.gutter },
         isEmergency
           ? { borderColor: colors.danger, backgroundColor: colors.dangerTint }
           : { borderColor: colors.outline },

@@ -61,10 +61,14 @@ export function useHasLargeText(): boolean {
   return useFontScale() > 1.5;
 }
 
-/** Whether the screen, measured in characters, is too narrow for text side by side. */
+/** The screen's width divided by the font scale: a measure of how many characters fit in a line. */
+export function useScaledWidth(): number {
+  return Math.min(useWindowDimensions().width, sizes.maxScreenWidth) / useFontScale();
+}
+
+/** Whether the screen is too narrow for text side by side. */
 export function useIsNarrow(): boolean {
-  const width = Math.min(useWindowDimensions().width, sizes.maxScreenWidth);
-  return width / useFontScale() < 290;
+  return useScaledWidth() < 290;
 }
 
 /** Equal columns, which collapse to one when the text is large. */

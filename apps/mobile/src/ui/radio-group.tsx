@@ -1,11 +1,15 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { useLanguage } from '../i18n/language';
 import { Icon } from './icon';
-import { Grid, layout, useHasLargeText } from './layout';
+import { Grid, layout, useHasLargeText, useScaledWidth } from './layout';
 import { RowText } from './rows';
 import { spacing, useColors } from './theme';
 import { Touchable } from './touchable';
+
+/** Below this scaled width the longest labels would break mid-word, so a column is dropped. */
+const minWidthForAllColumns = { ko: 330, en: 385 };
 
 export interface Choice<Value extends string> {
   value: Value;
@@ -32,8 +36,10 @@ export function RadioGroup<Value extends string>({
 }: RadioGroupProps<Value>) {
   const colors = useColors();
   const hasLargeText = useHasLargeText();
+  const isCramped = useScaledWidth() < minWidthForAllColumns[useLanguage()];
+  const fittingColumnCount = isCramped ? Math.max(columnCount - 1, 1) : columnCount;
   return (
-    <Grid role="radiogroup" aria-label={label} columnCount={columnCount}>
+    <Grid role="radiogroup" aria-label={label} columnCount={fittingColumnCount}>
       {choices.map((choice) => {
         const isSelected = choice.value === value;
         return (

@@ -1,8 +1,9 @@
 import { MAX_LOGIN_ID_LENGTH } from '@city-gas/rules/accounts';
 import { Redirect, router } from 'expo-router';
 import Globe from 'lucide-react-native/icons/globe';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSubmit } from '../../api/use-submit';
 import { createTextSchema } from '../../forms/schemas';
 import { SubmitButton } from '../../forms/submit-button';
@@ -14,11 +15,15 @@ import { BrandBar } from '../../ui/brand-bar';
 import { Button } from '../../ui/button';
 import { EmergencyCallButton } from '../../ui/call-button';
 import { FaceplateScreen } from '../../ui/faceplate-screen';
+import { useFontScale } from '../../ui/font';
 import { Column, layout, useIsNarrow } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { GuestMenu } from './guest-menu';
 import { useNextPath } from './navigation';
 import { CurrentPasswordField, currentPasswordSchema } from './password-fields';
+
+/** On a shorter screen, a gas smell call button below the form would be out of sight. */
+const MIN_HEIGHT_FOR_CALL_BELOW_FORM = 740;
 
 function SignInFaceplate({ hasCallButton }: { hasCallButton: boolean }) {
   const { t } = useTranslation('accounts');
@@ -38,8 +43,10 @@ export function SignInScreen() {
   const { t } = useTranslation('accounts');
   const isSignedIn = useIsSignedIn();
   const next = useNextPath();
-  // Large text would push a call button below the form out of sight.
   const isNarrow = useIsNarrow();
+  // Read once, because the keyboard shortens a browser's window.
+  const [windowHeight] = useState(useWindowDimensions().height);
+  const isCallButtonFirst = windowHeight / useFontScale() < MIN_HEIGHT_FOR_CALL_BELOW_FORM;
   const form = useAppForm({
     defaultValues: { loginId: '', password: '' },
     schemas: { loginId: createTextSchema(MAX_LOGIN_ID_LENGTH), password: currentPasswordSchema },
@@ -55,7 +62,7 @@ export function SignInScreen() {
   return (
     <FaceplateScreen
       title={t('signIn.title')}
-      faceplate={<SignInFaceplate hasCallButton={isNarrow} />}
+      faceplate={<SignInFaceplate hasCallButton={isCallButtonFirst} />}
       relatedLinks={<GuestMenu />}
       footer={
         <SubmitButton submission={submission} label={t('signIn.title')} onPress={submitForm} />
@@ -91,7 +98,7 @@ export function SignInScreen() {
           />
         </View>
       </Column>
-      {!isNarrow && <EmergencyCallButton />}
+      {!isCallButtonFirst && <EmergencyCallButton />}
     </FaceplateScreen>
   );
 }

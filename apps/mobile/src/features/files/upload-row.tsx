@@ -55,5 +55,5 @@ export function UploadRow({ upload, isActive, onResultChange, onRemove }: Upload
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 96, height: 72, borderRadius: radius.small },
+  thumbnail: { width: 64, height: 64, borderRadius: radius.small },
 });

@@ -64,16 +64,14 @@ export function Tiles() {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minHeight: 108,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.small,
-    paddingVertical: spacing.medium,
+    paddingVertical: spacing.gutter,
     borderRadius: radius.large,
   },
   wideTile: {
     minHeight: sizes.mainButton,
-    justifyContent: 'flex-start',
+    paddingVertical: spacing.medium,
     paddingHorizontal: spacing.gutter,
   },
 });
