@@ -26,17 +26,13 @@ export async function fetchPage<Schema, Table extends keyof Schema, Row extends 
   order: { columns: StringReference<Schema, Table>[]; direction: 'asc' | 'desc' },
   { cursor, limit }: PageQuery,
 ): Promise<{ items: Row[]; next?: string }> {
-  const columnReferences = order.columns.map((column) => sql.ref(column));
-  const columns = sql.join(columnReferences);
+  const columns = sql.join(order.columns.map((column) => sql.ref(column)));
   let pageQuery = query.limit(limit + 1);
   for (const column of order.columns) pageQuery = pageQuery.orderBy(column, order.direction);
   if (cursor) {
     const operator = sql.raw(order.direction === 'asc' ? '>' : '<');
-    const values = decodeCursor(cursor, order.columns.length);
-    pageQuery = pageQuery
-      .where(sql<boolean>`(${columns}) ${operator} (${sql.join(values)})`)
-      // Implied by the comparison above, which cannot use an index if its columns span two tables.
-      .where(sql<boolean>`${columnReferences[0]} ${operator}= ${values[0]}`);
+    const values = sql.join(decodeCursor(cursor, order.columns.length));
+    pageQuery = pageQuery.where(sql<boolean>`(${columns}) ${operator} (${values})`);
   }
 
   const rows = await pageQuery

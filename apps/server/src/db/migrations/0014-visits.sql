@@ -49,7 +49,7 @@ create table visits (
 create index on visits (contract_id, date);
 create index on visits (user_id);
 create index on visits (region, date, slot, id);
-create index on visits (date, slot, id);
+create index on visits (date, slot, id, state);
 create index on visits (state, date, slot, id);
 create index on visits (region, state, date, slot, id);
 create index visits_open on visits (date, slot, id) where state in ('requested', 'confirmed', 'changed');

@@ -2,7 +2,7 @@ import type { Home } from '@city-gas/contract/features/home';
 import type { CalendarDate } from '@city-gas/rules/calendar';
 import { hasContractEnded } from '@city-gas/rules/contracts';
 import { chooseHomePriority } from '@city-gas/rules/home';
-import { getCurrentOrNextWindow } from '@city-gas/rules/reading-window';
+import { getContractWindow } from '@city-gas/rules/reading-window';
 import { RequestError } from '../../http/request-error.ts';
 import { type BillTuple, convertBillTuple } from '../bills/bill-tuple.ts';
 import { convertLinkRow, findDefaultCustomerNo } from '../links/queries.ts';
@@ -14,12 +14,10 @@ function getPriority(
   overdueCutoff: CalendarDate,
 ): Home['priority'] {
   const convertBill = (tuple: BillTuple) => convertBillTuple(tuple, row.customerNo, overdueCutoff);
-  const { readingStartDay: startDay, readingEndDay: endDay } = row;
-  const takesReadings = startDay !== null && endDay !== null && !hasContractEnded(row, today);
   const facts = {
     owedBills: row.owedBills.map(convertBill),
     latestBill: row.latestBill && convertBill(row.latestBill),
-    readingWindow: takesReadings ? getCurrentOrNextWindow({ startDay, endDay }, today) : null,
+    readingWindow: hasContractEnded(row, today) ? null : getContractWindow(row, today),
     lastReadWindowStart: row.lastReadWindowStart,
     nextVisit: row.nextVisit,
     updatedRequest: row.updatedRequest,

@@ -6,6 +6,7 @@ import type { LinkRow } from '../links/queries.ts';
 import { UNSEEN_PAYMENT_ID_SQL } from '../pay/unseen-payment.ts';
 
 export interface HomeLinkRow extends Omit<LinkRow, 'hasOwedBills'> {
+  startsOn: CalendarDate;
   readingStartDay: number | null;
   readingEndDay: number | null;
   owedBills: BillTuple[];
@@ -33,7 +34,7 @@ export const homeQuery = prepareHouseholdQuery<HomeRow>(
       select
         own.customer_no as "customerNo", own.nickname, own.linked_at as "linkedAt",
         contract.payer_name as "payerName", contract.address, contract.region,
-        contract.ends_on as "endsOn",
+        contract.starts_on as "startsOn", contract.ends_on as "endsOn",
         contract.reading_start_day as "readingStartDay", contract.reading_end_day as "readingEndDay",
         array(select ${BILL_TUPLE_SQL} from bills
           where contract_id = contract.id and paid_krw < amount_krw

@@ -14,9 +14,9 @@ export interface DateRange {
   to: CalendarDate;
 }
 
-export interface RowSource {
+export interface RowSource<Row = ExportRow> {
   countRows(): Promise<number>;
-  readPages(): AsyncIterable<ExportRow[]>;
+  readPages(): AsyncIterable<Row[]>;
 }
 
 export interface Exporter {
@@ -28,10 +28,10 @@ export interface Exporter {
 }
 
 /** Reads page by page, so that a slow download holds no connection. */
-export function createRowSource<Schema, Table extends keyof Schema, Row extends ExportRow>(
+export function createRowSource<Schema, Table extends keyof Schema, Row extends object>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   orderColumns: StringReference<Schema, Table>[],
-): RowSource {
+): RowSource<Row> {
   return {
     async countRows() {
       const countQuery = query.clearSelect().select(sql`count(*)`.as('rowCount'));

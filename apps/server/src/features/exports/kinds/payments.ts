@@ -1,6 +1,54 @@
 import { cardIssuerNames, paymentMethodNames } from '@city-gas/rules/pay';
 import { sql } from 'kysely';
-import { buildRangeCondition, createRowSource, type Exporter } from './exporter.ts';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Database } from '../../../db/connection.ts';
+import {
+  buildRangeCondition,
+  createRowSource,
+  type DateRange,
+  type Exporter,
+  type RowSource,
+} from './exporter.ts';
+
+function selectPayments(db: Database) {
+  return db
+    .selectFrom('payments')
+    .innerJoin('contracts', 'contracts.id', 'payments.contractId')
+    .select(['customerNo', 'payerName', 'receiptNo', 'method', 'issuer']);
+}
+
+/** Has a row for each bill but pages by payment, since no index serves a cursor over two tables. */
+function createPaidBillSource(db: Database, range: DateRange): RowSource {
+  const payments = selectPayments(db)
+    .select([
+      sql.lit('payment').as('kind'),
+      'payments.id',
+      'approvedAt as occurredAt',
+      'gatewayTxId',
+    ])
+    .where(buildRangeCondition('approvedAt', range));
+  const paidBills = payments.innerJoin('paymentBills', 'paymentId', 'payments.id');
+  const paymentsWithBills = payments.select((eb) =>
+    jsonArrayFrom(
+      eb
+        .selectFrom('paymentBills')
+        .select(['billId', 'paymentBills.amountKrw'])
+        .whereRef('paymentId', '=', 'payments.id')
+        .orderBy('billId'),
+    ).as('bills'),
+  );
+  return {
+    countRows: () => createRowSource(paidBills, []).countRows(),
+    async *readPages() {
+      const pages = createRowSource(paymentsWithBills, ['approvedAt', 'payments.id']).readPages();
+      for await (const page of pages) {
+        yield page.flatMap(({ bills, ...payment }) =>
+          bills.map((bill) => ({ ...payment, ...bill })),
+        );
+      }
+    },
+  };
+}
 
 export const paymentExporter: Exporter = {
   headers: {
@@ -27,16 +75,7 @@ export const paymentExporter: Exporter = {
   },
 
   listSources(db, range) {
-    const payments = db
-      .selectFrom('payments')
-      .innerJoin('contracts', 'contracts.id', 'payments.contractId')
-      .select(['customerNo', 'payerName', 'receiptNo', 'method', 'issuer']);
-    const paidBills = payments
-      .innerJoin('paymentBills', 'paymentBills.paymentId', 'payments.id')
-      .select([sql.lit('payment').as('kind'), 'payments.id', 'approvedAt as occurredAt'])
-      .select(['billId', 'paymentBills.amountKrw', 'gatewayTxId'])
-      .where(buildRangeCondition('approvedAt', range));
-    const gatewayRefunds = payments
+    const gatewayRefunds = selectPayments(db)
       .innerJoin('paymentRefunds as refunds', 'refunds.paymentId', 'payments.id')
       .select([sql.lit('gatewayRefund').as('kind'), 'payments.id', 'refundedAt as occurredAt'])
       .select([sql<number>`-refunds.amount_krw`.as('amountKrw'), 'refunds.gatewayTxId'])
@@ -53,7 +92,7 @@ export const paymentExporter: Exporter = {
       .where('entries.kind', '=', 'refund')
       .where(buildRangeCondition('receivedAt', range));
     return [
-      createRowSource(paidBills, ['approvedAt', 'payments.id', 'billId']),
+      createPaidBillSource(db, range),
       createRowSource(gatewayRefunds, ['refundedAt', 'refunds.id']),
       createRowSource(claimRefunds, ['receivedAt', 'entries.id']),
     ];
