@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { buildSettings } from '../build-settings';
 import { useLanguage } from '../i18n/language';
 import { Icon } from './icon';
-import { layout } from './layout';
+import { layout, useHasLargeText } from './layout';
 import { Text } from './text';
 import { sizes, spacing } from './theme';
 import { Touchable } from './touchable';
@@ -16,9 +16,10 @@ export function BrandBar({
   action: { icon: LucideIcon; label: string; onPress: () => void };
 }) {
   const language = useLanguage();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[layout.row, { gap: spacing.small, marginBottom: -spacing.medium }]}>
-      <Icon icon={Flame} color="accent" />
+      {!hasLargeText && <Icon icon={Flame} color="accent" />}
       <Text isBold headingLevel={1} maxScale={1.3} style={layout.fill}>
         {buildSettings.supplierName[language]}
       </Text>

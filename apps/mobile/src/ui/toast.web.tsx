@@ -17,7 +17,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
         mobileOffset={{ bottom: TOAST_BOTTOM_OFFSET }}
         theme="system"
         invert
-        toastOptions={{ style: { fontFamily, fontSize, pointerEvents: 'none' } }}
+        toastOptions={{
+          style: { fontFamily, fontSize, wordBreak: 'keep-all', pointerEvents: 'none' },
+        }}
       />
     </>
   );
