@@ -18,14 +18,17 @@ const reminders = [
   visitReminder,
 ];
 
-const hourlySweeps = reminders.map((reminder): Sweep => ({
-  name: `schedule-${reminder.type}`,
+const reminderSweep: Sweep = {
+  name: 'schedule-reminders',
   interval: 'hour',
-  run: (context) => scheduleReminder(context, reminder),
-}));
+  async run(context) {
+    // One at a time: each occupies a database CPU for seconds, and requests need the others.
+    for (const reminder of reminders) await scheduleReminder(context, reminder);
+  },
+};
 
 export const remindersFeature: Feature = {
   routes: [addPreferenceRoutes, addDeviceRoutes],
-  sweeps: [importAnnouncementSweep, ...hourlySweeps],
+  sweeps: [importAnnouncementSweep, reminderSweep],
   messages: reminders,
 };
