@@ -1,6 +1,7 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { expoEnvironment } from './expo-environment.ts';
 import { devOptions } from './options.ts';
 import { assertPortIsFree, exitOnPrerequisiteError } from './prerequisites.ts';
@@ -22,6 +23,10 @@ function spawnBundler(
   });
 }
 
+async function waitUntilListening(url: string): Promise<void> {
+  while (!(await fetch(url, { method: 'HEAD' }).catch(() => null))) await setTimeout(250);
+}
+
 for (const address of [app, staffConsole]) {
   await assertPortIsFree(listenHost, address).catch(exitOnPrerequisiteError);
 }
@@ -41,13 +46,18 @@ const bundlers = [
     { SERVER_URL: server.url },
   ),
 ];
-printGuide({ App: app.url, Console: `${staffConsole.url}/console/`, API: server.url });
-
-await Promise.race([
+const stopReason = Promise.race([
   once(process, 'SIGINT'),
   once(process, 'SIGTERM'),
   ...bundlers.map((bundler) => once(bundler, 'exit')),
 ]);
+
+const addresses = { App: app.url, Console: `${staffConsole.url}/console/`, API: server.url };
+void Promise.all(Object.values(addresses).map(waitUntilListening)).then(() =>
+  printGuide(addresses),
+);
+
+await stopReason;
 const hasBundlerFailed = bundlers.some((bundler) => bundler.exitCode);
 for (const bundler of bundlers) bundler.kill();
 await stopServer();

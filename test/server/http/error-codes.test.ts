@@ -19,7 +19,7 @@ const technicalCodes = splitWords(`
 // A new code needs a message in both clients until it is added to one of the next two lists.
 const officeOnlyCodes = splitWords(`
   contractOverlaps contractEndsBeforeStart readingScheduleInvalid scheduleChangeEmpty
-  searchTermTooShort
+  searchTermTooShort searchTooBroad
   exportRangeReversed exportTooLarge importRefused encodingUnsupported effectiveDateInPast
   staffCredentialsIncorrect staffLoginIdTaken lastAdmin totpCodeIncorrect totpCodeUsed
   setupTokenInvalid tariffValueInvalid tariffDateTaken visitInFuture`);

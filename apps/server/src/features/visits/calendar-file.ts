@@ -8,6 +8,7 @@ import type { FileResult, OperationContext } from '../../http/route-context.ts';
 import { formatTechnician } from './messages.ts';
 
 const technicianLabel: Localized = { ko: '방문 기사', en: 'Technician' };
+const centreLabel: Localized = { ko: '고객센터', en: 'Service centre' };
 
 /** The note is omitted: it can hold a door code, and calendars are often shared. */
 export function createCalendarFile(
@@ -32,7 +33,7 @@ export function createCalendarFile(
     location: visit.address,
     description: [
       `${technicianLabel[language]}: ${formatTechnician(visit.technician, language)}`,
-      `${visit.centre.name}: ${formatPhone(visit.centre.phone)}`,
+      `${centreLabel[language]}: ${formatPhone(visit.centre.phone)}`,
     ].join('\n'),
   });
   return {
