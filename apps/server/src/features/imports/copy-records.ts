@@ -1,4 +1,6 @@
-import { pipeline } from 'node:stream/promises';
+import { once } from 'node:events';
+import type { Writable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
@@ -33,13 +35,28 @@ export function serializeRecords(records: TableRecord[]): CopyData {
   return { columnNames, csv: lines.join('\n') };
 }
 
-export async function copyIntoTable(
-  { db, client }: CopyTransaction,
-  table: string,
-  { columnNames, csv }: CopyData,
-): Promise<void> {
-  if (csv === '') return;
-  const columns = sql.join(columnNames.map((name) => sql.ref(name)));
-  const statement = sql`copy ${sql.table(table)} (${columns}) from stdin (format csv)`.compile(db);
-  await pipeline([csv], client.query(copyFrom(statement.sql)));
+/**
+ * Keeps one COPY open across consecutive writes to the same columns, so that PostgreSQL never waits for
+ * a round trip between batches. Call `flush` before any other statement on the connection.
+ */
+export function createCopyWriter({ db, client }: CopyTransaction) {
+  let openCopy: { statement: string; stream: Writable } | undefined;
+
+  async function flush(): Promise<void> {
+    if (openCopy) await finished(openCopy.stream.end());
+    openCopy = undefined;
+  }
+
+  async function writeRecords(table: string, { columnNames, csv }: CopyData): Promise<void> {
+    if (csv === '') return;
+    const columns = sql.join(columnNames.map((name) => sql.ref(name)));
+    const statement = sql`copy ${sql.table(table)} (${columns}) from stdin (format csv)`.compile(
+      db,
+    ).sql;
+    if (openCopy?.statement !== statement) await flush();
+    openCopy ??= { statement, stream: client.query(copyFrom(statement)) };
+    if (!openCopy.stream.write(`${csv}\n`)) await once(openCopy.stream, 'drain');
+  }
+
+  return { writeRecords, flush };
 }

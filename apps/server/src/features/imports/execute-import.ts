@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/connection.ts';
 import { fetchInBatches } from '../../db/cursor.ts';
 import { appendAuditEntry } from '../../http/audit.ts';
-import { copyIntoTable, type CopyTransaction } from './copy-records.ts';
+import { createCopyWriter, type CopyTransaction } from './copy-records.ts';
 import { acquireWriteLock, recordImportEnd, recordImportStart } from './history.ts';
 import { listColumnNames } from './input/header.ts';
 import { parseSource } from './input/parse-rows.ts';
@@ -74,6 +74,7 @@ export async function executeImport<Kind extends ImportKind>(
     writer.db,
   );
 
+  const copyWriter = createCopyWriter(writer);
   let columnNames: string[] = [];
   try {
     const parsedBatches = prefetchItems(parseSource<Kind>(kind, source));
@@ -87,8 +88,8 @@ export async function executeImport<Kind extends ImportKind>(
       columnNames = listColumnNames(batch.header);
       addBatch(summary, batch);
       if (summary.errorCount === 0 && !(isPreview && importer.directTable)) {
-        await copyIntoTable(writer, importer.directTable ?? 'stagedRows', batch.created);
-        await copyIntoTable(writer, 'stagedRows', batch.updated);
+        await copyWriter.writeRecords(importer.directTable ?? 'stagedRows', batch.created);
+        await copyWriter.writeRecords('stagedRows', batch.updated);
       }
       onProgress({ importId, progressPercent: Math.floor(batch.progress * 100), summary });
     }
@@ -96,6 +97,7 @@ export async function executeImport<Kind extends ImportKind>(
     if (!(error instanceof UnreadableInputError)) throw error;
     addErrors(summary, error.errors);
   }
+  await copyWriter.flush();
 
   // Autovacuum cannot see a temporary table, so the planner would have no statistics for it.
   await sql`analyze staged_rows`.execute(writer.db);

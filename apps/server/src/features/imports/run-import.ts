@@ -9,7 +9,7 @@ import { formatImport, recordProgress, selectImport } from './history.ts';
 import type { ImportSource } from './input/source.ts';
 
 /** Also stops a small workbook whose one distant cell expands to billions of empty cells. */
-const resourceLimits = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 48 };
+const resourceLimits = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 96 };
 
 export interface ImportJob {
   databaseUrl: string;
