@@ -1,11 +1,16 @@
-import { availableParallelism } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
+import path from 'node:path';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     globalSetup: 'test/support/template-database.ts',
-    // Far from Seoul, so that any dependence on the host's time zone fails a test.
-    env: { TZ: 'America/Los_Angeles' },
+    env: {
+      // Far from Seoul, so that any dependence on the host's time zone fails a test.
+      TZ: 'America/Los_Angeles',
+      // Many tests start a process or a thread, which would compile the server again.
+      NODE_COMPILE_CACHE: path.join(tmpdir(), 'node-compile-cache'),
+    },
     // Each test has its own database and services, so files can share loaded modules.
     isolate: false,
     testTimeout: 60_000,
