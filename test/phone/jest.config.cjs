@@ -35,4 +35,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // Most of the time goes to transforming React Native, which is done once for each platform.
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { getConfig } from 'expo/config';
 import { getDefaultConfig } from 'expo/metro-config';
 
@@ -7,5 +8,10 @@ import { getDefaultConfig } from 'expo/metro-config';
  */
 export function createMetroConfig(projectRoot: string) {
   const { exp: appConfig } = getConfig(projectRoot, { isPublicConfig: true });
-  return { ...getDefaultConfig(projectRoot), cacheVersion: JSON.stringify(appConfig) };
+  return {
+    ...getDefaultConfig(projectRoot),
+    cacheVersion: JSON.stringify(appConfig),
+    // The default leaves one of two cores idle.
+    maxWorkers: Math.min(availableParallelism(), 6),
+  };
 }
