@@ -123,7 +123,6 @@ test('signing out revokes the token and wipes the cached data', async ({ page, s
   await expect.poll(readStorage).toContain(contract.customerNo);
 
   await getButton(page, 'Menu').click();
-  await getButton(page, 'My account').click();
   await getButton(page, 'Sign out').click();
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
