@@ -58,6 +58,21 @@ test('a bill holds the payer, the readings and each line as Korean text', async 
   expect(text).toContain('절사 -4원 당월 소계 14,860원');
 });
 
+test.for([
+  { payerName: '金吉童', address: '광주 西구 온누리로 12' },
+  { payerName: '홍길동', address: '온누리로 12 주공ⓐ ㈎동' },
+])(
+  'a bill has a glyph for each character of $payerName and $address',
+  async (customer, { server }) => {
+    const { api, contract } = await createHousehold(server, customer);
+
+    const text = await readBill(api, await createBill(server, contract));
+
+    // A character with no glyph is missing from the extracted text.
+    expect(text).toContain(`납부자명 ${customer.payerName} 주소 ${customer.address}`);
+  },
+);
+
 test('a bill with an estimated reading says so', async ({ server }) => {
   const { api, contract } = await createHousehold(server);
   const bill = await createBill(server, contract, { readingMethod: 'estimated' });

@@ -1,3 +1,4 @@
+import { selectFont } from './fonts.ts';
 import type { Paper, PaperField, PaperRow, PaperTable } from './paper.ts';
 
 type Document = PDFKit.PDFDocument;
@@ -38,8 +39,9 @@ interface Cell {
 /** Selects the cell's font and colour, and returns its text options. */
 function applyCellStyle(document: Document, cell: Cell): PDFKit.Mixins.TextOptions {
   const { left = 0, width = CONTENT_WIDTH - left, size = 11, color = colors.text, align } = cell;
-  document.font(cell.isBold ? 'bold' : 'regular', size).fillColor(color);
-  return { width, align };
+  const fontOptions = selectFont(document, cell.text, cell.isBold ? 'bold' : 'regular', size);
+  document.fillColor(color);
+  return { ...fontOptions, width, align };
 }
 
 function drawCell(document: Document, cell: Cell, top: number): void {
@@ -157,7 +159,7 @@ function drawFooters(document: Document, footer: string): void {
   }
 }
 
-/** `document` must buffer its pages, have no margins, and have the fonts `regular` and `bold`. */
+/** `document` must buffer its pages, have no margins, and have its fonts registered. */
 export function drawPaper(document: Document, paper: Paper): void {
   drawHeader(document, paper);
   drawHeadline(document, paper.headline);

@@ -1,12 +1,8 @@
-import { readFileSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { drawPaper } from './draw-paper.ts';
+import { registerFonts } from './fonts.ts';
 import type { Paper } from './paper.ts';
-
-const fontDirectory = new URL('../../../../../assets/fonts/', import.meta.url);
-const regularFont = readFileSync(new URL('Pretendard-Regular.otf', fontDirectory));
-const boldFont = readFileSync(new URL('Pretendard-Bold.otf', fontDirectory));
 
 /** The task of the thread pool in `create-pdf.ts`. */
 export default function renderPaper(paper: Paper): Promise<Uint8Array> {
@@ -18,7 +14,7 @@ export default function renderPaper(paper: Paper): Promise<Uint8Array> {
     displayTitle: true,
     info: { Title: paper.title, Author: paper.supplierName, CreationDate: paper.createdAt },
   });
-  document.registerFont('regular', regularFont).registerFont('bold', boldFont);
+  registerFonts(document);
   drawPaper(document, paper);
   document.end();
   return buffer(document);
