@@ -8,10 +8,11 @@ type Credentials = { loginId: string; password: string; code: string };
 const signIn = (server: TestServer, body: Credentials) =>
   server.api('POST /office/session', { body });
 
-async function getSessionCookie(server: TestServer, credentials: Credentials) {
+async function getSessionCookie(server: TestServer, credentials: Credentials, headers = {}) {
   const response = await server.app.inject({
     method: 'POST',
     url: '/office/session',
+    headers,
     body: credentials,
   });
   const [cookie] = response.cookies;
@@ -26,6 +27,24 @@ test('a password and a TOTP code start a session', async ({ server }) => {
 
   const session = await createCookieClient(server, cookie.value)('GET /office/session');
   expect(session).toEqual({ id: member.id, name: member.name, role: 'billing' });
+});
+
+test('a sign-in that is retried after a lost reply sets the same cookie', async ({ server }) => {
+  const credentials = (await createStaffMember(server, 'billing')).getCredentials();
+  const headers = { 'idempotency-key': 'sign-in-1' };
+  const lostCookie = await getSessionCookie(server, credentials, headers);
+
+  expect(await getSessionCookie(server, credentials, headers)).toEqual(lostCookie);
+});
+
+test('the key of a sign-in yields no cookie without its password', async ({ server }) => {
+  const credentials = (await createStaffMember(server, 'billing')).getCredentials();
+  const headers = { 'idempotency-key': 'sign-in-1' };
+  await getSessionCookie(server, credentials, headers);
+
+  const retry = getSessionCookie(server, { ...credentials, password: 'another password' }, headers);
+
+  await expect(retry).rejects.toThrow(/set no cookie.+idempotencyKeyReused/);
 });
 
 test('the cookie of an HTTPS console is HttpOnly, Secure and SameSite', async ({ server }) => {

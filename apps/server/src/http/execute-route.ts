@@ -5,7 +5,7 @@ import type { EndpointKey } from '@city-gas/contract/types';
 import type { Database } from '../db/connection.ts';
 import { appendAuditEntry } from './audit.ts';
 import type { Caller } from './authenticate.ts';
-import { getIdempotencyRecord } from './idempotency.ts';
+import { getIdempotencyRecord, type ReplayableResult } from './idempotency.ts';
 import { visitStrings } from './json-walk.ts';
 import { RequestError } from './request-error.ts';
 import type { HttpContext } from './route-context.ts';
@@ -30,6 +30,11 @@ function assertStorableText(text: string, field: string): void {
       detail: 'The text contains a NUL character or a lone surrogate.',
     });
   }
+}
+
+function replayResult({ reply }: HttpContext, { response, setCookie }: ReplayableResult): unknown {
+  if (setCookie) reply.header('set-cookie', setCookie);
+  return response;
 }
 
 export async function executeRoute(
@@ -72,16 +77,17 @@ export async function executeRoute(
 
   const record = getIdempotencyRecord(request, context, services.cipher);
   const earlierResult = await record?.findResult(services.db);
-  if (earlierResult) return earlierResult.response;
+  if (earlierResult) return replayResult(context, earlierResult);
   const prepared = await steps.prepare?.(context);
 
   return services.db.transaction().execute(async (transaction) => {
     await record?.acquireLock(transaction);
     // A duplicate of this request may have committed while `prepare` ran.
     const concurrentResult = await record?.findResult(transaction);
-    if (concurrentResult) return concurrentResult.response;
+    if (concurrentResult) return replayResult(context, concurrentResult);
     const response = await handleAndAudit(transaction, prepared);
-    await record?.saveResult(transaction, response, now);
+    const setCookie = context.reply.getHeader('set-cookie');
+    await record?.saveResult(transaction, { response, setCookie }, now);
     return response;
   });
 }

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import type { Cipher } from '../cipher.ts';
 import type { Database } from '../db/connection.ts';
@@ -8,9 +8,14 @@ import { RequestError } from './request-error.ts';
 
 const MAX_KEY_LENGTH = 255;
 
-interface StoredResult {
-  fingerprint: string;
+export interface ReplayableResult {
   response: unknown;
+  /** The response's `Set-Cookie` header, which carries a staff session. */
+  setCookie?: ReturnType<FastifyReply['getHeader']>;
+}
+
+interface StoredResult extends ReplayableResult {
+  fingerprint: string;
 }
 
 export interface IdempotencyRecord {
@@ -18,7 +23,7 @@ export interface IdempotencyRecord {
   findResult(db: Database): Promise<StoredResult | undefined>;
   /** Holds the key until `transaction` ends. Throws if another request holds it. */
   acquireLock(transaction: Database): Promise<void>;
-  saveResult(transaction: Database, response: unknown, now: Date): Promise<void>;
+  saveResult(transaction: Database, result: ReplayableResult, now: Date): Promise<void>;
 }
 
 /** Returns `undefined` if the request has no `Idempotency-Key` header. */
@@ -65,8 +70,8 @@ export function getIdempotencyRecord(
         .executeTakeFirstOrThrow();
       if (!isAcquired) throw new RequestError('requestInProgress');
     },
-    async saveResult(transaction, response, now) {
-      const resultEncrypted = cipher.encrypt(JSON.stringify({ fingerprint, response }));
+    async saveResult(transaction, result, now) {
+      const resultEncrypted = cipher.encrypt(JSON.stringify({ fingerprint, ...result }));
       await transaction
         .insertInto('idempotencyKeys')
         .values({ keyHash, resultEncrypted, createdAt: now })
