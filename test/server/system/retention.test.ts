@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { getRetentionCutoff } from '../../../apps/server/src/retention.ts';
 import { test } from '../../support/server-test.ts';
 
 test.for([
@@ -24,3 +25,9 @@ test.for([
     expect(await db.selectFrom(table).select('keyHash').execute()).toHaveLength(expected);
   },
 );
+
+test('a leap day does not shorten a retention period', () => {
+  const cutoff = getRetentionCutoff('complaint', '2028-02-29');
+
+  expect(cutoff).toEqual(new Date('2025-02-28T00:00+09:00'));
+});

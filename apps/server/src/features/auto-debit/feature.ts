@@ -1,5 +1,5 @@
-import { addDays, getSeoulInstant } from '@city-gas/rules/calendar';
 import type { Feature, Sweep } from '../../feature.ts';
+import { getRetentionCutoff } from '../../retention.ts';
 import { endedContractMandateSweep } from './ended-contracts.ts';
 import {
   autoDebitActivatedMessage,
@@ -9,9 +9,6 @@ import {
 import { addAutoDebitOfficeRoutes } from './office-routes.ts';
 import { addAutoDebitRoutes } from './routes.ts';
 
-/** Five years with two leap days, the legal retention period of payment and contract records. */
-const RETENTION_DAYS = 5 * 365 + 2;
-
 const deleteEndedMandates: Sweep = {
   name: 'delete-ended-mandates',
   interval: 'hour',
@@ -19,7 +16,7 @@ const deleteEndedMandates: Sweep = {
     await db
       .deleteFrom('autoDebits')
       .where('state', 'in', ['rejected', 'cancelled'])
-      .where('updatedAt', '<', getSeoulInstant(addDays(today, -RETENTION_DAYS)))
+      .where('updatedAt', '<', getRetentionCutoff('contract', today))
       .execute();
   },
 };

@@ -1,8 +1,5 @@
-import { addDays, getSeoulInstant } from '@city-gas/rules/calendar';
 import type { Sweep } from '../../feature.ts';
-
-/** At least the three years for which complaint records must be kept. */
-const RETENTION_DAYS = 3 * 366;
+import { getRetentionCutoff } from '../../retention.ts';
 
 /** A report in the state `removed` is kept, because it blocks its user from linking again. */
 export const linkReportRetentionSweep: Sweep = {
@@ -12,7 +9,7 @@ export const linkReportRetentionSweep: Sweep = {
     await db
       .deleteFrom('linkReports')
       .where('state', '=', 'dismissed')
-      .where('decidedAt', '<', getSeoulInstant(addDays(today, -RETENTION_DAYS)))
+      .where('decidedAt', '<', getRetentionCutoff('complaint', today))
       .execute();
   },
 };

@@ -1,10 +1,9 @@
-import { sql } from 'kysely';
 import type { Sweep } from '../../feature.ts';
+import { getRetentionCutoff } from '../../retention.ts';
 import { releaseFiles } from '../files/attach-files.ts';
 
 const BATCH_SIZE = 5000;
 
-/** Readings are contract records, which are kept for five years. */
 export const readingRetentionSweep: Sweep = {
   name: 'delete-old-readings',
   interval: 'hour',
@@ -13,7 +12,7 @@ export const readingRetentionSweep: Sweep = {
       const expiredIds = db
         .selectFrom('readings')
         .select('id')
-        .where('submittedAt', '<', sql<Date>`${context.now}::timestamptz - interval '5 years'`)
+        .where('submittedAt', '<', getRetentionCutoff('contract', context.today))
         .limit(BATCH_SIZE)
         .forUpdate()
         .skipLocked();

@@ -1,16 +1,14 @@
-import { addDays, getSeoulInstant } from '@city-gas/rules/calendar';
 import type { Sweep } from '../../feature.ts';
-
-/** At least the three years for which complaint records must be kept. */
-const RETENTION_DAYS = 3 * 366;
+import { getRetentionCutoff } from '../../retention.ts';
 
 export const reportRetentionSweep: Sweep = {
   name: 'delete-old-reports',
   interval: 'hour',
   async run({ db, today }) {
-    const cutoff = getSeoulInstant(addDays(today, -RETENTION_DAYS));
+    const cutoff = getRetentionCutoff('complaint', today);
     await db
       .deleteFrom('reports')
+      // Implied by the next condition, whose column has no index.
       .where('createdAt', '<', cutoff)
       .where('closedAt', '<', cutoff)
       .execute();

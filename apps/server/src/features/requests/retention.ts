@@ -1,10 +1,9 @@
-import { sql } from 'kysely';
 import type { Sweep } from '../../feature.ts';
+import { getRetentionCutoff } from '../../retention.ts';
 import { releaseFiles } from '../files/attach-files.ts';
 
 const BATCH_SIZE = 1000;
 
-/** Complaint records are kept for three years after they are closed. */
 export const requestRetentionSweep: Sweep = {
   name: 'delete-old-requests',
   interval: 'hour',
@@ -14,7 +13,7 @@ export const requestRetentionSweep: Sweep = {
         .selectFrom('requests')
         .select('id')
         .where('state', 'in', ['done', 'rejected'])
-        .where('updatedAt', '<', sql<Date>`${context.now}::timestamptz - interval '3 years'`)
+        .where('updatedAt', '<', getRetentionCutoff('complaint', context.today))
         .limit(BATCH_SIZE)
         .forUpdate()
         .skipLocked()

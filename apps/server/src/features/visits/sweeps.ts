@@ -1,16 +1,16 @@
-import { addDays } from '@city-gas/rules/calendar';
+import { getSeoulDate } from '@city-gas/rules/calendar';
 import { openVisitStates } from '@city-gas/rules/visits';
 import type { Sweep } from '../../feature.ts';
+import { getRetentionCutoff } from '../../retention.ts';
 import { cancelVisit } from './change.ts';
-
-/** A visit can open or end a contract, and contract records are kept for five years. */
-const RETENTION_DAYS = 5 * 366;
 
 export const visitRetentionSweep: Sweep = {
   name: 'visit-retention',
   interval: 'hour',
   async run({ db, today }) {
-    await db.deleteFrom('visits').where('date', '<', addDays(today, -RETENTION_DAYS)).execute();
+    // A visit can open or end a contract, so it is a contract record.
+    const cutoffDate = getSeoulDate(getRetentionCutoff('contract', today));
+    await db.deleteFrom('visits').where('date', '<', cutoffDate).execute();
     await db.deleteFrom('capacityOverrides').where('date', '<', today).execute();
 
     // A deleted account's move-in has nobody to meet, and its notes are personal data.
