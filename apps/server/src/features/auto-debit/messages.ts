@@ -25,9 +25,9 @@ export const autoDebitActivatedMessage: MessageDefinition = {
   async loadVariables({ db }, mandateIds) {
     const mandates = await listMandatesInState(db, mandateIds, 'active');
     return new Map<string, GetVariables>(
-      mandates.map(({ id, customerNo, bank, accountMasked }) => [
+      mandates.map(({ id, bank, accountMasked }) => [
         id,
-        (language) => ({ customerNo, account: `${bankNames[bank][language]} ${accountMasked}` }),
+        (language) => ({ account: `${bankNames[bank][language]} ${accountMasked}` }),
       ]),
     );
   },
@@ -48,10 +48,9 @@ export const autoDebitRejectedMessage: MessageDefinition = {
   async loadVariables({ db }, mandateIds) {
     const mandates = await listMandatesInState(db, mandateIds, 'rejected');
     return new Map<string, GetVariables>(
-      mandates.map(({ id, customerNo, rejectionReason }) => [
+      mandates.map(({ id, rejectionReason }) => [
         id,
         (language) => ({
-          customerNo,
           reason: debitRejectionNames[rejectionReason ?? 'other'][language],
         }),
       ]),
@@ -74,16 +73,14 @@ export const debitBouncedMessage: MessageDefinition = {
   async loadVariables({ db }, billIds) {
     const bills = await db
       .selectFrom('bills')
-      .innerJoin('contracts', 'contracts.id', 'bills.contractId')
-      .select(['bills.id', 'customerNo', 'period', 'amountKrw', 'paidKrw'])
-      .where('bills.id', 'in', billIds)
+      .select(['id', 'period', 'amountKrw', 'paidKrw'])
+      .where('id', 'in', billIds)
       .whereRef('paidKrw', '<', 'amountKrw')
       .execute();
     return new Map<string, GetVariables>(
       bills.map((bill) => [
         bill.id,
         (language) => ({
-          customerNo: bill.customerNo,
           period: formatPeriod(bill.period, language),
           amount: formatWon(getOwedKrw(bill), language),
         }),

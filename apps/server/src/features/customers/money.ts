@@ -1,7 +1,8 @@
 import type { CustomerMoney } from '@city-gas/contract/features/customers';
-import { getBillStatus, getCreditKrw, getOverdueCutoff, getOwedKrw } from '@city-gas/rules/bills';
+import { getBillStatus, getCreditKrw, getOwedKrw } from '@city-gas/rules/bills';
 import type { Database } from '../../db/connection.ts';
 import type { OperationContext } from '../../http/route-context.ts';
+import { loadOverdueCutoff } from '../bills/overdue-cutoff.ts';
 
 async function listRevisions(db: Database, contractId: number) {
   const rows = await db
@@ -58,10 +59,11 @@ async function listPayments(db: Database, contractId: number) {
 }
 
 export async function getMoney(
-  { db, services, today }: OperationContext,
+  context: OperationContext,
   contractId: number,
 ): Promise<CustomerMoney> {
-  const overdueCutoff = getOverdueCutoff(today, await services.holidayCache.getHolidays(db));
+  const { db } = context;
+  const overdueCutoff = await loadOverdueCutoff(context);
   const bills = await db
     .selectFrom('bills')
     .select(['id', 'period', 'usageM3', 'amountKrw', 'paidKrw', 'dueDate', 'isDebitScheduled'])

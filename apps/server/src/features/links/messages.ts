@@ -17,11 +17,9 @@ export const memberJoinedMessage: MessageDefinition = {
     const links = await db
       .selectFrom('links')
       .innerJoin('users', 'users.id', 'links.userId')
-      .select(['links.id', 'links.customerNo', 'users.name'])
+      .select(['links.id', 'users.name'])
       .where('links.id', 'in', linkIds)
       .execute();
-    return new Map(
-      links.map(({ id, customerNo, name }) => [id, () => ({ customerNo, name: maskName(name) })]),
-    );
+    return new Map(links.map(({ id, name }) => [id, () => ({ name: maskName(name) })]));
   },
 };

@@ -17,18 +17,16 @@ export const readingRejectedMessage: MessageDefinition = {
   async loadVariables({ db }, readingIds) {
     const readings = await db
       .selectFrom('readings')
-      .innerJoin('contracts', 'contracts.id', 'readings.contractId')
-      .select(['readings.id', 'customerNo', 'windowEnd', 'rejectionReason'])
-      .where('readings.id', 'in', readingIds)
+      .select(['id', 'windowEnd', 'rejectionReason'])
+      .where('id', 'in', readingIds)
       // A resubmission clears the reason, which makes the message obsolete.
       .where('rejectionReason', 'is not', null)
       .$narrowType<{ rejectionReason: ReadingRejectionReason }>()
       .execute();
     return new Map<string, GetVariables>(
-      readings.map(({ id, customerNo, windowEnd, rejectionReason }) => [
+      readings.map(({ id, windowEnd, rejectionReason }) => [
         id,
         (language) => ({
-          customerNo,
           reason: readingRejectionTexts[rejectionReason][language],
           windowEnd: formatDate(windowEnd, language),
         }),

@@ -16,15 +16,13 @@ export const requestDecidedMessage: MessageDefinition = {
   async loadVariables({ db }, requestIds) {
     const requests = await db
       .selectFrom('requests')
-      .innerJoin('contracts', 'contracts.id', 'requests.contractId')
-      .select(['requests.id', 'customerNo', 'kind', 'state'])
-      .where('requests.id', 'in', requestIds)
+      .select(['id', 'kind', 'state'])
+      .where('id', 'in', requestIds)
       .execute();
     return new Map<string, GetVariables>(
-      requests.map(({ id, customerNo, kind, state }) => [
+      requests.map(({ id, kind, state }) => [
         id,
         (language) => ({
-          customerNo,
           kind: requestKindNames[kind][language],
           state: requestStateNames[state][language],
         }),
