@@ -32,7 +32,7 @@ export interface GatewayCharge extends GatewayTransaction {
 export type GatewayResult =
   /** The gateway does not know the order, or the customer has not finished its page. */
   | { status: 'open' }
-  /** The customer has authorized the payment. Nothing is charged until `confirm`. */
+  /** The customer has authorized the payment. Nothing is charged until `confirmPayment`. */
   | ({ status: 'authorized' } & GatewayTransaction)
   | ({ status: 'approved' } & GatewayCharge)
   | { status: 'refused'; reason: string };

@@ -38,8 +38,8 @@ export async function endContract(
 
 /**
  * Opens a contract, which inherits the meter and the schedule of the number's previous contract. If
- * the same payer's contract for `startsOn` was imported already, that one is returned. `db` must be
- * a transaction.
+ * the same payer already has a contract that runs past `startsOn`, that one is returned. `db` must
+ * be a transaction.
  *
  * A previous contract that is still open is refused unless `shouldEndPrevious` is set, because a
  * mistyped number would otherwise end a stranger's contract.

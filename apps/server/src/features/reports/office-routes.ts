@@ -3,9 +3,9 @@ import { checkDecision } from '@city-gas/rules/state-machine';
 import { fetchPage } from '../../http/pagination.ts';
 import { createNotFoundError, enforceVerdict } from '../../http/request-error.ts';
 import type { Router } from '../../http/router.ts';
-import { getReport, getSafetyStatus, presentReports } from './queries.ts';
+import { getReport, getSafetyStatus, loadReportDetails } from './queries.ts';
 
-export function addOfficeReportRoutes(router: Router): void {
+export function addReportOfficeRoutes(router: Router): void {
   router.add('GET /office/safety-status', ({ db }) => getSafetyStatus(db));
 
   router.add('GET /office/reports', async ({ db, query }) => {
@@ -15,7 +15,7 @@ export function addOfficeReportRoutes(router: Router): void {
     // A new report goes last, so that it never moves under a pointer that is about to acknowledge.
     const direction = query.state === 'received' ? 'asc' : 'desc';
     const page = await fetchPage(reports, { columns: ['createdAt', 'id'], direction }, query);
-    return { ...page, items: await presentReports(db, page.items) };
+    return { ...page, items: await loadReportDetails(db, page.items) };
   });
 
   router.add('GET /office/reports/:id', ({ db, params }) => getReport(db, params.id));

@@ -28,7 +28,10 @@ async function listPages(db: Database, reportIds: string[]) {
   }));
 }
 
-export async function presentReports(db: Database, rows: Selectable<Reports>[]): Promise<Report[]> {
+export async function loadReportDetails(
+  db: Database,
+  rows: Selectable<Reports>[],
+): Promise<Report[]> {
   const reportIds = rows.map((row) => row.id);
   const pages = await listPages(db, reportIds);
   return rows.map((row) => ({
@@ -42,7 +45,7 @@ export async function presentReports(db: Database, rows: Selectable<Reports>[]):
 
 export async function getReport(db: Database, id: string): Promise<Report> {
   const rows = await db.selectFrom('reports').selectAll().where('id', '=', id).execute();
-  const [report] = await presentReports(db, rows);
+  const [report] = await loadReportDetails(db, rows);
   if (!report) throw createNotFoundError();
   return report;
 }

@@ -1,11 +1,11 @@
 import type { Feature } from '../../feature.ts';
 import { visitMessages } from './messages.ts';
-import { addOfficeVisitRoutes } from './office-routes.ts';
+import { addVisitOfficeRoutes } from './office-routes.ts';
 import { addVisitRoutes } from './routes.ts';
 import { endedContractSweep, visitRetentionSweep } from './sweeps.ts';
 
 export const visitsFeature: Feature = {
-  routes: [addVisitRoutes, addOfficeVisitRoutes],
+  routes: [addVisitRoutes, addVisitOfficeRoutes],
   sweeps: [endedContractSweep, visitRetentionSweep],
   messages: visitMessages,
 };

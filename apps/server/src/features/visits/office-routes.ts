@@ -41,7 +41,7 @@ async function applyDecision(
   }
 }
 
-export function addOfficeVisitRoutes(router: Router): void {
+export function addVisitOfficeRoutes(router: Router): void {
   router.add('GET /office/visits', listOfficeVisits);
 
   router.add('GET /office/visits/:id', (context) => getOfficeVisit(context, context.params.id));
