@@ -49,3 +49,22 @@ test('the customer sees why staff rejected an application', async ({ page, serve
   await openApp(page, server, '/auto-debit', user);
   await expect(getVisibleText(page, 'No such account')).toBeVisible();
 });
+
+test('staff find a debit with no result, and recording a bounce makes it payable', async ({
+  page,
+  server,
+}) => {
+  const { fetchBill } = await createBilledHousehold(server);
+  await server.db
+    .updateTable('bills')
+    .set({ dueDate: '2026-05-25', isDebitScheduled: true })
+    .execute();
+
+  await openConsole(page, server, 'billing');
+  await page.getByRole('link', { name: '출금 결과가 없는 자동이체' }).click();
+  await getButton(page, '미출금 처리').click();
+  await page.getByRole('dialog').getByRole('button', { name: '미출금 처리' }).click();
+
+  await expect(page.getByText('출금 결과가 빠진 요금이 없습니다.')).toBeVisible();
+  expect(await fetchBill()).toMatchObject({ status: 'overdue' });
+});

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { getInFlightDueDates, parseBirthDate } from './auto-debit.ts';
+import { getDebitResultCutoff, parseBirthDate } from './auto-debit.ts';
 import { addDays, rollToBusinessDay } from './calendar.ts';
 
 const TODAY = '2026-06-16';
@@ -16,7 +16,7 @@ test.for(['540315', '19540230', '19541301', '19540300', '20260617', ''])(
   },
 );
 
-test('a debit is in flight from its due date until the business day after it is taken', async () => {
+test('a result is late once the business day after its debit has passed', async () => {
   const holidays = new Set(['2026-09-24', '2026-09-25', '2026-10-05']);
   const date = fc.nat(30).map((dayCount) => addDays('2026-09-14', dayCount));
   const property = fc.property(date, date, (dueDate, today) => {
@@ -24,9 +24,8 @@ test('a debit is in flight from its due date until the business day after it is 
       addDays(rollToBusinessDay(dueDate, holidays), 1),
       holidays,
     );
-    const { start, end } = getInFlightDueDates(today, holidays);
 
-    expect(start <= dueDate && dueDate <= end).toBe(dueDate <= today && today <= answerDate);
+    expect(dueDate <= getDebitResultCutoff(today, holidays)).toBe(answerDate < today);
   });
   await fc.assert(property, { seed: 1, numRuns: 1000 });
 });

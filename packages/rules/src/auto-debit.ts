@@ -58,13 +58,10 @@ export function getEarliestSchedulableDueDate(today: CalendarDate): CalendarDate
 }
 
 /**
- * Returns the due dates (inclusive) whose debits the bank has been given but may not have answered.
- * It debits on the due date, moved to a business day, and answers on the next business day.
+ * Returns the latest due date whose debit the bank should have answered before `today`. It debits on
+ * the due date, moved to a business day, and answers on the next business day.
  */
-export function getInFlightDueDates(
-  today: CalendarDate,
-  holidays: Holidays,
-): { start: CalendarDate; end: CalendarDate } {
+export function getDebitResultCutoff(today: CalendarDate, holidays: Holidays): CalendarDate {
   const previousBusinessDay = getOverdueCutoff(today, holidays);
-  return { start: addDays(getOverdueCutoff(previousBusinessDay, holidays), 1), end: today };
+  return getOverdueCutoff(previousBusinessDay, holidays);
 }

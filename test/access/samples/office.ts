@@ -25,6 +25,7 @@ function buildQueueSamples(ids: SampleIds): Samples {
   return {
     'GET /office/overview': {},
     'GET /office/auto-debits': list,
+    'GET /office/auto-debits/missing-results': list,
     'GET /office/auto-debits/:id': mandate,
     'PATCH /office/auto-debits/:id': { ...mandate, body: { state: 'cancelled', version } },
     'GET /office/link-reports': list,

@@ -46,19 +46,16 @@ test('activation skips a bill with a pending payment', async ({ server }) => {
   expect(await listScheduledDueDates(server)).toEqual([]);
 });
 
-test('cancelling releases every bill but those whose debit is with the bank', async ({
-  server,
-}) => {
+test('cancelling releases only the bills that the bank cannot have debited', async ({ server }) => {
   const { api, params, contract } = await createHousehold(server);
   await createMandate(server, contract);
-  // The bill due on Saturday the 13th was debited on Monday, and the bank answers today.
   for (const dueDate of ['2026-06-12', '2026-06-13', TODAY, '2026-06-17']) {
     await createBill(server, contract, { dueDate, isDebitScheduled: true });
   }
 
   await api('DELETE /customers/:no/auto-debit', { params });
 
-  expect(await listScheduledDueDates(server)).toEqual(['2026-06-13', TODAY]);
+  expect(await listScheduledDueDates(server)).toEqual(['2026-06-12', '2026-06-13', TODAY]);
 });
 
 test('the household is told of an activation', async ({ server }) => {

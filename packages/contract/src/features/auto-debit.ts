@@ -4,12 +4,15 @@ import { MAX_NAME_LENGTH } from '@city-gas/rules/contracts';
 import { z } from 'zod';
 import type { EndpointTable, ErrorTable } from '../endpoint.ts';
 import {
+  amountKrw,
   applyRule,
+  calendarDate,
   createTextInput,
   customerNoInput,
   householdParams,
   idParams,
   instant,
+  period,
   uuidInput,
   version,
 } from '../fields.ts';
@@ -49,6 +52,15 @@ const officeAutoDebitDetail = officeAutoDebit.extend({
 });
 export type OfficeAutoDebitDetail = z.infer<typeof officeAutoDebitDetail>;
 
+const billMissingResult = z.object({
+  id: z.string(),
+  customerNo: z.string(),
+  payerName: z.string(),
+  period,
+  dueDate: calendarDate,
+  owedKrw: amountKrw,
+});
+
 export const errors = {
   autoDebitExists: { status: 409, title: 'The contract already has a live auto-debit mandate.' },
   autoDebitNotActive: { status: 409, title: 'Only an active auto-debit can be cancelled.' },
@@ -87,6 +99,12 @@ export const endpoints = {
     access: ['billing'],
     query: pageQuery.extend({ state: state.optional(), customerNo: customerNoInput.optional() }),
     response: createListSchema(officeAutoDebit),
+  },
+  'GET /office/auto-debits/missing-results': {
+    summary: 'List the scheduled bills whose debit result is late, oldest first',
+    access: ['billing'],
+    query: pageQuery,
+    response: createListSchema(billMissingResult),
   },
   'GET /office/auto-debits/:id': {
     summary: 'Get a mandate with its full account number and the evidence of consent',

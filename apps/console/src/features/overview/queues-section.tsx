@@ -20,6 +20,7 @@ const pathOfQueue: Record<QueueKind, string> = {
   unconfirmedVisits: '/visits',
   uncompletedVisits: buildListPath('/visits', { state: 'confirmed' }),
   paymentIncidents: '/payments',
+  missingDebitResults: '/auto-debits/missing-results',
   readings: '/readings',
   autoDebits: '/auto-debits',
   requests: '/requests',

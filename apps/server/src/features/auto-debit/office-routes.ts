@@ -2,6 +2,7 @@ import { fetchPage } from '../../http/pagination.ts';
 import { createNotFoundError } from '../../http/request-error.ts';
 import type { Router } from '../../http/router.ts';
 import { decideMandate } from './decide.ts';
+import { listMissingResults } from './missing-results.ts';
 import { selectMandates, serializeMandate } from './queries.ts';
 
 export function addAutoDebitOfficeRoutes(router: Router): void {
@@ -17,6 +18,8 @@ export function addAutoDebitOfficeRoutes(router: Router): void {
     );
     return { ...page, items: page.items.map(serializeMandate) };
   });
+
+  router.add('GET /office/auto-debits/missing-results', listMissingResults);
 
   router.add('GET /office/auto-debits/:id', async ({ services, db, params }) => {
     const { accountNoEncrypted, birthDateEncrypted, ...mandate } = await selectMandates(db)

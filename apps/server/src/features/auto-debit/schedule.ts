@@ -1,4 +1,4 @@
-import { getEarliestSchedulableDueDate, getInFlightDueDates } from '@city-gas/rules/auto-debit';
+import { getEarliestSchedulableDueDate } from '@city-gas/rules/auto-debit';
 import type { OperationContext } from '../../http/route-context.ts';
 
 /** Locks in ID order, as starting a payment does, so that the two can neither race nor deadlock. */
@@ -37,18 +37,17 @@ export async function scheduleDebits(context: OperationContext, contractId: numb
 }
 
 /**
- * Makes a contract's scheduled bills payable again. A bill whose debit is with the bank stays
- * scheduled until its result arrives, so that the customer does not pay it twice.
+ * Makes a contract's scheduled bills payable again. One whose due date has come may have been debited,
+ * so it stays scheduled until its result arrives, and the customer cannot pay it twice.
  */
 export async function releaseDebits(context: OperationContext, contractId: number): Promise<void> {
-  const { services, db, today } = context;
-  const inFlight = getInFlightDueDates(today, await services.holidayCache.getHolidays(db));
+  const { db, today } = context;
   await lockUnpaidBills(context, contractId);
   await db
     .updateTable('bills')
     .set({ isDebitScheduled: false })
     .where('contractId', '=', contractId)
     .where('isDebitScheduled', '=', true)
-    .where((eb) => eb.not(eb.between('dueDate', inFlight.start, inFlight.end)))
+    .where('dueDate', '>=', getEarliestSchedulableDueDate(today))
     .execute();
 }

@@ -1,14 +1,18 @@
 import type { QueueSummary } from '@city-gas/contract/features/overview';
+import type { Holidays } from '@city-gas/rules/calendar';
 import { MAX_QUEUE_COUNT, type QueueKind } from '@city-gas/rules/overview';
 import { unconfirmedVisitStates } from '@city-gas/rules/visits';
 import { type Expression, sql } from 'kysely';
 import type { OperationContext } from '../../http/route-context.ts';
+import { selectBillsMissingResult } from '../auto-debit/missing-results.ts';
 
 /** Selects the instant at which each item of the queue began to wait. */
 function selectWaitingItems(
-  { db, today }: OperationContext,
+  context: OperationContext,
   kind: QueueKind,
+  holidays: Holidays,
 ): Expression<{ since: Date }> {
+  const { db, today } = context;
   const reports = db.selectFrom('reports').select('createdAt as since');
   const requests = db.selectFrom('requests').select('createdAt as since');
   switch (kind) {
@@ -34,6 +38,10 @@ function selectWaitingItems(
         .selectFrom('paymentIncidents')
         .select('createdAt as since')
         .where('state', '=', 'open');
+    case 'missingDebitResults':
+      return selectBillsMissingResult(context, holidays).select(
+        sql<Date>`due_date::timestamp at time zone 'Asia/Seoul'`.as('since'),
+      );
     case 'readings':
       return db
         .selectFrom('readings')
@@ -60,9 +68,10 @@ export async function summarizeQueue(
   context: OperationContext,
   kind: QueueKind,
 ): Promise<QueueSummary> {
+  const holidays = await context.services.holidayCache.getHolidays(context.db);
   const oldestItems = sql<{
     since: Date;
-  }>`(${selectWaitingItems(context, kind)} order by since limit ${MAX_QUEUE_COUNT})`;
+  }>`(${selectWaitingItems(context, kind, holidays)} order by since limit ${MAX_QUEUE_COUNT})`;
   const { count, oldest } = await context.db
     .selectFrom(oldestItems.as('items'))
     .select((eb) => [
