@@ -1,5 +1,5 @@
+import { darkColors, lightColors } from '@city-gas/palette';
 import { describe, expect, test } from 'vitest';
-import { darkColors, lightColors } from '../../apps/mobile/src/ui/colors.ts';
 
 /** Relative luminance, as WCAG 2 defines it. */
 function getLuminance(hexColor: string): number {

@@ -1,6 +1,9 @@
+import type { Colors } from '@city-gas/palette';
 import type { PaletteMode, Theme } from '@mui/material';
 import type { RaThemeOptions } from 'react-admin';
-import { type Colors, colorsByMode } from '../ui/colors.ts';
+import { colorsByMode } from '../ui/colors.ts';
+
+const ACCENT_HOVER_COLOR = '#F0B400';
 
 function createComponentOverrides(colors: Colors): RaThemeOptions['components'] {
   const fieldDefaults = {
@@ -36,7 +39,7 @@ function createComponentOverrides(colors: Colors): RaThemeOptions['components'] 
               style: {
                 backgroundColor: colors.accent,
                 color: colors.onAccent,
-                '&:hover': { backgroundColor: colors.accentPressed },
+                '&:hover': { backgroundColor: ACCENT_HOVER_COLOR },
               },
             },
           ],

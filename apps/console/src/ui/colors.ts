@@ -1,44 +1,5 @@
+import { type Colors, darkColors, lightColors } from '@city-gas/palette';
 import { useTheme } from '@mui/material';
-
-const lightColors = {
-  background: '#FFFFFF',
-  surface: '#F3F4F2',
-  faceplate: '#22262B',
-  onFaceplate: '#FFFFFF',
-  onFaceplateMuted: '#CDD1D6',
-  text: '#1A1D21',
-  textMuted: '#484E56',
-  rule: '#E0E2DF',
-  outline: '#767C84',
-  accent: '#FFC72C',
-  accentPressed: '#F0B400',
-  onAccent: '#1A1D21',
-  danger: '#A31515',
-  dangerTint: '#FDECEA',
-  success: '#0F5A32',
-  successTint: '#E5F4EA',
-  warning: '#634400',
-  warningTint: '#FFF4D1',
-};
-
-export type Colors = typeof lightColors;
-
-const darkColors: Colors = {
-  ...lightColors,
-  background: '#131517',
-  surface: '#202327',
-  faceplate: '#2A2E34',
-  text: '#F3F4F2',
-  textMuted: '#B9BEC5',
-  rule: '#33373C',
-  outline: '#8B9199',
-  danger: '#FFB0A8',
-  dangerTint: '#3D1B18',
-  success: '#93DDB0',
-  successTint: '#15301F',
-  warning: '#FFD970',
-  warningTint: '#372C0C',
-};
 
 export const colorsByMode = { light: lightColors, dark: darkColors };
 

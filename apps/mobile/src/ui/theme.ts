@@ -1,6 +1,6 @@
+import { type Colors, darkColors, lightColors } from '@city-gas/palette';
 import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
-import { type Colors, darkColors, lightColors } from './colors';
 
 export type ColorName = keyof Colors;
 
