@@ -73,6 +73,22 @@ test('an ended session returns to the sign-in page and says why', async ({ page,
   await expect(page.getByText('로그인이 만료되었습니다')).toBeVisible();
 });
 
+test('an export after the session has ended returns to the sign-in page', async ({
+  page,
+  server,
+}) => {
+  await openConsole(page, server, 'billing', '/exports');
+  // Ends the session here, so that no earlier request can cause the redirect.
+  await page.route('**/office/exports/*', async (route) => {
+    await server.db.deleteFrom('staffSessions').execute();
+    await route.continue();
+  });
+
+  await getButton(page, '납부와 환불 내려받기').click();
+
+  await expect(getHeading(page)).toHaveText('직원 로그인');
+});
+
 test('the second of two admins who edit one member is told', async ({ page, server }) => {
   const clerk = await createStaffMember(server, 'billing');
   const otherAdmin = await createStaffMember(server, 'admin');

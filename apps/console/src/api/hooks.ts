@@ -12,7 +12,7 @@ import { useErrorTranslator } from '../i18n/errors.ts';
 import { callApi, type ReadKey, type WriteKey } from './client.ts';
 
 /** Returns a client that redirects to the sign-in page when the session has ended. */
-function useApiClient(): ApiClient {
+export function useApiClient(): ApiClient {
   const logoutIfAccessDenied = useLogoutIfAccessDenied();
   return (key, ...callArguments) =>
     callApi(key, ...callArguments).catch(async (error: unknown) => {

@@ -1,17 +1,18 @@
+import type { ApiClient } from '@city-gas/contract/client';
 import type { ExportQuery } from '@city-gas/contract/features/exports';
 import { type ExportKind, getExportFileName } from '@city-gas/rules/exports';
 import DownloadIcon from '@mui/icons-material/FileDownloadOutlined';
 import { Button } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { useNotify } from 'react-admin';
-import { callApi } from '../../api/client.ts';
+import { useApiClient } from '../../api/hooks.ts';
 import { useErrorTranslator } from '../../i18n/errors.ts';
 import { useMessages } from '../../i18n/messages.ts';
 import { messages } from './messages.ts';
 
 /** Fetches the file instead of linking to it, because a browser does not show why a download failed. */
-async function downloadExport(kind: ExportKind, query: ExportQuery): Promise<void> {
-  const content = await callApi(`GET /office/exports/${kind}`, {
+async function downloadExport(api: ApiClient, kind: ExportKind, query: ExportQuery): Promise<void> {
+  const content = await api(`GET /office/exports/${kind}`, {
     query,
     responseType: 'arraybuffer',
     timeout: 0,
@@ -25,10 +26,11 @@ async function downloadExport(kind: ExportKind, query: ExportQuery): Promise<voi
 
 export function DownloadButton({ kind, query }: { kind: ExportKind; query: ExportQuery }) {
   const t = useMessages(messages);
+  const api = useApiClient();
   const notify = useNotify();
   const translateError = useErrorTranslator();
   const download = useMutation({
-    mutationFn: () => downloadExport(kind, query),
+    mutationFn: () => downloadExport(api, kind, query),
     onError: (error) => notify(translateError(error), { type: 'error' }),
   });
   return (
