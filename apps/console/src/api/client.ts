@@ -18,14 +18,9 @@ export function isRefusal(error: unknown): error is ApiError {
 }
 
 /** Returns the URL of a read, for the browser to load as an image or a download. */
-export function buildUrl<Key extends ReadKey>(key: Key, request: RequestOf<Key>): string {
-  const { params, query = {} } = request as {
-    params?: Record<string, string>;
-    query?: Record<string, string | undefined>;
-  };
-  const url = new URL(buildPath(splitEndpointKey(key).path, params), window.location.origin);
-  for (const [name, value] of Object.entries(query)) {
-    if (value !== undefined) url.searchParams.set(name, value);
-  }
-  return url.href;
+export function buildUrl<Key extends ReadKey>(
+  key: Key,
+  { params }: RequestOf<Key> & { params: Record<string, string>; query?: never },
+): string {
+  return buildPath(splitEndpointKey(key).path, params);
 }

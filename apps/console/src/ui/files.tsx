@@ -13,7 +13,7 @@ export function FileLink({ url, label }: { url: string; label: string }) {
   );
 }
 
-/** Shows the photo at `url`, which comes from `buildUrl`, and enlarges it on a click. */
+/** Shows the photo at `url`, and enlarges it on a click. */
 export function FileImage({ url, label, height }: { url: string; label: string; height: number }) {
   const t = useMessages(messages);
   const [isEnlarged, setIsEnlarged] = useState(false);

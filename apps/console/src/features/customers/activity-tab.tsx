@@ -1,5 +1,5 @@
 import type { Customer } from '@city-gas/contract/features/customers';
-import { requestKindNames, requestStateNames } from '@city-gas/rules/requests';
+import { requestKindNames } from '@city-gas/rules/requests';
 import { visitSlotNames, visitStateNames, visitTypeNames } from '@city-gas/rules/visits';
 import { useHasRole } from '../../api/auth-provider.ts';
 import { useLanguage, useMessages } from '../../i18n/messages.ts';
@@ -9,6 +9,7 @@ import { Section } from '../../ui/page.tsx';
 import { RecordState } from '../../ui/record-state.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { messages as readingMessages } from '../readings/messages.ts';
+import { RequestStateBadge } from '../requests/request-state-badge.tsx';
 import { messages } from './messages.ts';
 
 function RequestKind({ id, kind }: Customer['requests'][number]) {
@@ -50,12 +51,7 @@ export function ActivityTab({ visits, readings, requests }: Customer) {
           columns={[
             { label: t.submittedAt, render: (request) => format.dateTime(request.createdAt) },
             { label: t.kind, render: (request) => <RequestKind {...request} /> },
-            {
-              label: t.state,
-              render: ({ state }) => (
-                <RecordState state={state} label={requestStateNames[state][language]} />
-              ),
-            },
+            { label: t.state, render: ({ state }) => <RequestStateBadge state={state} /> },
           ]}
         />
       </Section>

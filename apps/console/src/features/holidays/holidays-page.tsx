@@ -10,9 +10,9 @@ import { PageLink } from '../../ui/fields.tsx';
 import { FormDialogButton } from '../../ui/form-dialog.tsx';
 import { type Column, ItemTable } from '../../ui/item-table.tsx';
 import { Page } from '../../ui/page.tsx';
+import { buildListPath } from '../../ui/paged-list.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { useFormat } from '../../ui/use-format.ts';
-import { buildVisitsPath } from '../visits/paths.ts';
 import { messages } from './messages.ts';
 
 function HolidayButtons({ holiday: { date, name } }: { holiday: Holiday }) {
@@ -76,7 +76,7 @@ export function HolidaysPage() {
       {added && added.openVisitCount > 0 && (
         <Alert severity="warning">
           {t.hasVisits(format.date(added.date), added.openVisitCount)}{' '}
-          <PageLink to={buildVisitsPath({ date: added.date })}>{t.showVisits}</PageLink>
+          <PageLink to={buildListPath('/visits', { date: added.date })}>{t.showVisits}</PageLink>
         </Alert>
       )}
       <QueryView query={query}>

@@ -46,7 +46,7 @@ export function SetupPage() {
     staleTime: 'static',
   });
 
-  function openFrontPage() {
+  function openOverview() {
     // The cache may hold another member's session, or a failed `checkAuth`.
     queryClient.removeQueries();
     void navigate('/', { replace: true });
@@ -64,7 +64,7 @@ export function SetupPage() {
             defaultValues={{ newPassword: '', repeatedPassword: '', code: '' }}
             buildRequest={({ newPassword, code }) => ({ body: { setupToken, newPassword, code } })}
             submitLabel={t.completeSetup}
-            onSuccess={openFrontPage}
+            onSuccess={openOverview}
           >
             <Section title={t.choosePassword}>
               <NewPasswordInputs />

@@ -11,6 +11,7 @@ import { PageLink } from '../../ui/fields.tsx';
 import { FormDialogButton } from '../../ui/form-dialog.tsx';
 import { type Column, ItemTable } from '../../ui/item-table.tsx';
 import { Page } from '../../ui/page.tsx';
+import { buildListPath } from '../../ui/paged-list.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { StateBadge } from '../../ui/state-badge.tsx';
 import { useFormat } from '../../ui/use-format.ts';
@@ -18,7 +19,6 @@ import { CapacityInputs } from '../centres/capacity-inputs.tsx';
 import { AffectedVisitsDialog, type CapacityChange } from './affected-visits-dialog.tsx';
 import { dayMessages } from './day-messages.ts';
 import { DayPicker, useDaySelection } from './day-picker.tsx';
-import { buildVisitsPath } from './paths.ts';
 
 const endpoint = 'PUT /office/centres/:region/days/:date';
 
@@ -96,7 +96,9 @@ export function CapacityPage() {
     {
       label: t.date,
       render: ({ date }) => (
-        <PageLink to={buildVisitsPath({ region, date })}>{format.dateWithWeekday(date)}</PageLink>
+        <PageLink to={buildListPath('/visits', { region, date })}>
+          {format.dateWithWeekday(date)}
+        </PageLink>
       ),
     },
     ...visitSlots.map((slot) => ({
