@@ -15,7 +15,6 @@ import * as ledger from './features/ledger.ts';
 import * as links from './features/links.ts';
 import * as moving from './features/moving.ts';
 import * as notices from './features/notices.ts';
-import * as outbox from './features/outbox.ts';
 import * as overview from './features/overview.ts';
 import * as papers from './features/papers.ts';
 import * as pay from './features/pay.ts';
@@ -47,7 +46,6 @@ export const endpoints = {
   ...links.endpoints,
   ...moving.endpoints,
   ...notices.endpoints,
-  ...outbox.endpoints,
   ...overview.endpoints,
   ...papers.endpoints,
   ...pay.endpoints,
@@ -80,7 +78,6 @@ export const errors = {
   ...links.errors,
   ...moving.errors,
   ...notices.errors,
-  ...outbox.errors,
   ...overview.errors,
   ...papers.errors,
   ...pay.errors,

@@ -24,7 +24,7 @@ export interface Endpoint {
   isAudited?: false;
 }
 
-export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 export type EndpointTable = Record<`${Method} /${string}`, Endpoint>;
 

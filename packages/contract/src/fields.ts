@@ -50,6 +50,7 @@ export function createOptionalTextInput(maxLength: number) {
 
 export const calendarDate = z.iso.date().regex(/^(19|20)/);
 export const period = z.string().regex(/^(19|20)\d\d-(0[1-9]|1[0-2])$/);
+export const yearInput = z.coerce.number<number>().int().min(1900).max(2099);
 export const instant = z.iso.datetime({ offset: true });
 export const region = z.enum(regions);
 export const language = z.enum(languages);

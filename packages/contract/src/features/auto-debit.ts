@@ -50,7 +50,6 @@ const officeAutoDebitDetail = officeAutoDebit.extend({
   applicantIp: z.string(),
   termsVersion: z.int(),
 });
-export type OfficeAutoDebitDetail = z.infer<typeof officeAutoDebitDetail>;
 
 const billMissingResult = z.object({
   id: z.string(),

@@ -1,8 +1,9 @@
 import { billStatuses, MAX_BILL_ID_LENGTH } from '@city-gas/rules/bills';
 import { z } from 'zod';
 import type { EndpointTable, ErrorTable } from '../endpoint.ts';
-import { amountKrw, calendarDate, householdParams, instant, period } from '../fields.ts';
+import { amountKrw, calendarDate, householdParams, instant, period, yearInput } from '../fields.ts';
 import { createListSchema } from '../pagination.ts';
+import { ledgerKind } from './ledger.ts';
 
 export const billId = z.string().min(1).max(MAX_BILL_ID_LENGTH);
 export const billParams = z.object({ id: billId });
@@ -22,7 +23,7 @@ export type Bill = z.infer<typeof bill>;
 
 const ledgerEntry = z.object({
   id: z.int(),
-  kind: z.enum(['app', 'bankCounter', 'autoDebit', 'reversal', 'refund']),
+  kind: ledgerKind,
   amountKrw: z.int32().describe('Negative for a reversal or a refund'),
   receivedAt: instant,
   paymentId: z.uuid().nullable(),
@@ -39,7 +40,6 @@ const balance = z.object({
   creditKrw: z.int().nonnegative(),
   years: z.array(z.int()).describe('The years that have bills, in ascending order'),
 });
-export type Balance = z.infer<typeof balance>;
 
 export const errors = {} satisfies ErrorTable;
 
@@ -48,15 +48,7 @@ export const endpoints = {
     summary: 'List the bills of one year, newest first',
     access: 'household',
     params: householdParams,
-    query: z.object({
-      year: z.coerce
-        .number<number>()
-        .int()
-        .min(1900)
-        .max(2099)
-        .optional()
-        .describe('Defaults to the current year'),
-    }),
+    query: z.object({ year: yearInput.optional().describe('Defaults to the current year') }),
     response: createListSchema(bill),
   },
   'GET /customers/:no/balance': {

@@ -7,7 +7,7 @@ import { createListSchema, pageQuery } from '../pagination.ts';
 
 const dayOfMonth = z.int().min(1).max(31);
 
-const officeContract = z.object({
+export const officeContract = z.object({
   id: z.string(),
   customerNo: z.string(),
   payerName: z.string(),

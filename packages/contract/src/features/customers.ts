@@ -18,19 +18,17 @@ import {
   householdParams,
   instant,
   period,
-  region,
 } from '../fields.ts';
 import { createListSchema, pageQuery } from '../pagination.ts';
+import { officeContract } from './contracts.ts';
+import { ledgerKind } from './ledger.ts';
 
-const contractSummary = z.object({
-  id: z.string(),
-  customerNo: z.string(),
-  payerName: z.string(),
-  address: z.string(),
-  region,
-  startsOn: calendarDate,
-  endsOn: calendarDate.nullable(),
-  hasEnded: z.boolean(),
+const contractDetail = officeContract.extend({ hasEnded: z.boolean() });
+const contractSummary = contractDetail.omit({
+  meterNo: true,
+  readingStartDay: true,
+  readingEndDay: true,
+  inspectionDueOn: true,
 });
 
 const billValues = z.object({
@@ -58,7 +56,7 @@ const money = z.object({
     z.object({
       id: z.int(),
       period,
-      kind: z.enum(['app', 'bankCounter', 'autoDebit', 'reversal', 'refund']),
+      kind: ledgerKind,
       amountKrw: z.int(),
       reference: z.string(),
       receivedAt: instant,
@@ -84,14 +82,7 @@ const channelStatus = z.enum(channelStatuses).nullable();
 
 const customer = z.object({
   contracts: z.array(contractSummary).describe('Every contract of the number, newest first'),
-  contract: contractSummary
-    .extend({
-      meterNo: z.string().nullable(),
-      readingStartDay: z.int().nullable(),
-      readingEndDay: z.int().nullable(),
-      inspectionDueOn: calendarDate.nullable(),
-    })
-    .describe('The contract that all other properties belong to'),
+  contract: contractDetail.describe('The contract that all other properties belong to'),
   money: money.nullable().describe('Null for the safety role'),
   links: z.array(
     z.object({

@@ -1,11 +1,11 @@
 import { rateKinds } from '@city-gas/rules/bill-arithmetic';
 import { billLineKinds, readingMethods } from '@city-gas/rules/insights';
 import { comparisonBases, differenceCauses } from '@city-gas/rules/insights-comparison';
-import { previousReadingSources } from '@city-gas/rules/readings-previous';
 import { z } from 'zod';
 import type { EndpointTable, ErrorTable } from '../endpoint.ts';
 import { amountKrw, calendarDate, householdParams, period } from '../fields.ts';
 import { billParams } from './bills.ts';
+import { previousReading } from './readings.ts';
 import { tariff } from './tariffs.ts';
 
 const dateRange = z.object({ startsOn: calendarDate, endsOn: calendarDate });
@@ -69,11 +69,7 @@ const estimateFacts = z.object({
   }),
   meter: z
     .object({
-      previous: z.object({
-        value: z.int(),
-        readOn: calendarDate,
-        source: z.enum(previousReadingSources),
-      }),
+      previous: previousReading,
       usualUsageM3: z.number().nullable(),
       billingPeriod: dateRange.describe('The usage period that the next reading will close'),
     })

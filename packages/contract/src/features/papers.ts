@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { EndpointTable, ErrorTable } from '../endpoint.ts';
-import { householdParams, idParams, language } from '../fields.ts';
+import { householdParams, idParams, language, yearInput } from '../fields.ts';
 import { createListSchema } from '../pagination.ts';
 import { billParams } from './bills.ts';
 
@@ -37,7 +37,7 @@ export const endpoints = {
   'GET /customers/:no/certificates/:year': {
     summary: 'Download the certificate of the payments received in one year as a PDF',
     access: 'household',
-    params: householdParams.extend({ year: z.coerce.number<number>().int().min(1900).max(2099) }),
+    params: householdParams.extend({ year: yearInput }),
     query: paperQuery,
     response: 'file',
   },

@@ -39,6 +39,12 @@ const reading = z.object({
 });
 export type Reading = z.infer<typeof reading>;
 
+export const previousReading = z.object({
+  value: z.int(),
+  readOn: calendarDate,
+  source: z.enum(previousReadingSources),
+});
+
 const meterStatus = z.object({
   meterNo: z.string().nullable(),
   window: z
@@ -46,9 +52,7 @@ const meterStatus = z.object({
     .nullable()
     .describe('The open window, or else the next one'),
   refusal: z.enum(submissionRefusals).nullable().describe('Why no reading can be submitted now'),
-  previous: z
-    .object({ value: z.int(), readOn: calendarDate, source: z.enum(previousReadingSources) })
-    .nullable(),
+  previous: previousReading.nullable(),
   usualUsageM3: z.number().nullable(),
   reading: reading.nullable().describe("The window's reading"),
 });

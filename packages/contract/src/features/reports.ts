@@ -78,7 +78,7 @@ export const endpoints = {
     response: report.pick({ id: true, kind: true, state: true, createdAt: true }),
   },
   'GET /office/safety-status': {
-    summary: 'Count the unacknowledged reports. Cheap enough to poll every second',
+    summary: 'Count the unacknowledged gas smell reports. Cheap enough to poll every second',
     access: ['safety'],
     isAudited: false,
     response: z.object({
