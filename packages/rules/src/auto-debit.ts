@@ -29,7 +29,7 @@ export const debitRejectionReasons = [
   'accountClosed',
   'other',
 ] as const;
-export type DebitRejectionReason = (typeof debitRejectionReasons)[number];
+type DebitRejectionReason = (typeof debitRejectionReasons)[number];
 
 export const debitRejectionNames: Record<DebitRejectionReason, Localized> = {
   noSuchAccount: { ko: '없는 계좌번호', en: 'No such account' },

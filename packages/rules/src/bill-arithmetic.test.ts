@@ -29,7 +29,7 @@ test.for([
     ],
     expected: { energyMj: 752.1427, lines: [11_980, 5482], vatKrw: 1836, totalKrw: 20_190 },
   },
-])('a published bill comes out at $expected.totalKrw won', ({ segments, expected }) => {
+])('a published bill totals $expected.totalKrw won', ({ segments, expected }) => {
   const energyMj = calculateEnergyMj(segments);
 
   const bill = calculateBill({ energyMj, usagePeriod }, [busanTariff]);
@@ -38,7 +38,7 @@ test.for([
   expect({ ...bill, energyMj, lines }).toMatchObject(expected);
 });
 
-test('across a tariff change, the energy and the cooking band are shared out by days', () => {
+test('across a tariff change, the energy and the cooking band are prorated by days', () => {
   const tariffs = [
     { ...busanTariff, cookingRateKrwPerMj: 20, heatingRateKrwPerMj: 21 },
     { ...busanTariff, effectiveOn: '2026-05-01', cookingRateKrwPerMj: 22, heatingRateKrwPerMj: 23 },

@@ -4,11 +4,11 @@ import { addDays } from './calendar.ts';
 import { chooseHomePriority } from './home.ts';
 
 const TODAY = '2026-06-16';
-const dateWithin = (min, max) => fc.integer({ min, max }).map((offset) => addDays(TODAY, offset));
-const billOf = (status, dueDate) =>
+const generateDate = (min, max) => fc.integer({ min, max }).map((offset) => addDays(TODAY, offset));
+const generateBill = (status, dueDate) =>
   fc.record({ status: fc.constant(status), dueDate, owedKrw: fc.constant(1000) });
-const readingOf = (start, isRead) =>
-  fc.record({ start, end: dateWithin(0, 5) }).map((window) => ({
+const generateReading = (start, isRead) =>
+  fc.record({ start, end: generateDate(0, 5) }).map((window) => ({
     readingWindow: window,
     lastReadWindowStart: isRead ? window.start : '2026-05-10',
   }));
@@ -16,20 +16,23 @@ const readingOf = (start, isRead) =>
 // In the order of priority: facts for which each case applies, and facts that just miss it.
 const cases = {
   overdueBill: {
-    hit: billOf('overdue', dateWithin(-90, -1)),
-    miss: billOf('autoDebit', dateWithin(-5, 7)),
+    hit: generateBill('overdue', generateDate(-90, -1)),
+    miss: generateBill('autoDebit', generateDate(-5, 7)),
   },
   readingOpen: {
-    hit: readingOf(dateWithin(-5, 0), false),
-    miss: fc.oneof(readingOf(dateWithin(-5, 0), true), readingOf(dateWithin(1, 5), false)),
+    hit: generateReading(generateDate(-5, 0), false),
+    miss: fc.oneof(
+      generateReading(generateDate(-5, 0), true),
+      generateReading(generateDate(1, 5), false),
+    ),
   },
   visitSoon: {
-    hit: fc.record({ date: dateWithin(0, 3) }),
-    miss: fc.option(fc.record({ date: dateWithin(4, 30) })),
+    hit: fc.record({ date: generateDate(0, 3) }),
+    miss: fc.option(fc.record({ date: generateDate(4, 30) })),
   },
   billDueSoon: {
-    hit: billOf('unpaid', dateWithin(-2, 7)),
-    miss: billOf('unpaid', dateWithin(8, 30)),
+    hit: generateBill('unpaid', generateDate(-2, 7)),
+    miss: generateBill('unpaid', generateDate(8, 30)),
   },
   requestUpdate: { hit: fc.constant({ id: 'request' }), miss: fc.constant(null) },
 };

@@ -1,5 +1,6 @@
 import type { BillStatus } from './bills.ts';
 import { type CalendarDate, countDaysBetween } from './calendar.ts';
+import { sumOwedKrw } from './pay.ts';
 import { isWindowOpen, type ReadingWindow } from './reading-window.ts';
 
 const VISIT_SOON_DAYS = 3;
@@ -20,7 +21,7 @@ interface OwedBill {
   owedKrw: number;
 }
 
-export interface HomeFacts<Bill, Visit, Request> {
+interface HomeFacts<Bill, Visit, Request> {
   /** In order of due date. */
   owedBills: Bill[];
   latestBill: Bill | null;
@@ -34,7 +35,7 @@ export interface HomeFacts<Bill, Visit, Request> {
   updatedRequest: Request | null;
 }
 
-export type HomePriority<Bill, Visit, Request> =
+type HomePriority<Bill, Visit, Request> =
   | { kind: 'overdueBill'; bill: Bill; billCount: number; totalOwedKrw: number }
   | { kind: 'readingOpen'; windowEnd: CalendarDate }
   | { kind: 'visitSoon'; visit: Visit }
@@ -52,12 +53,11 @@ export function chooseHomePriority<
 
   const overdueBills = owedBills.filter((bill) => bill.status === 'overdue');
   if (overdueBills[0]) {
-    const totalOwedKrw = overdueBills.reduce((total, bill) => total + bill.owedKrw, 0);
     return {
       kind: 'overdueBill',
       bill: overdueBills[0],
       billCount: overdueBills.length,
-      totalOwedKrw,
+      totalOwedKrw: sumOwedKrw(overdueBills),
     };
   }
   if (

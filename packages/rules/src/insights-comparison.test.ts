@@ -76,7 +76,7 @@ test('a saving is never named as the cause of a higher bill', () => {
   });
 });
 
-test('after a month without usage, the rise is put down to daily use', () => {
+test('after a month without usage, the increase is attributed to daily use', () => {
   expect(compareBills(createFigures(), createFigures({ usageM3: 0 })).mainCause).toBe('dailyUse');
 });
 

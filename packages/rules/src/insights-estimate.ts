@@ -11,7 +11,7 @@ import { countDays, type DateRange, findTariffOn, type Tariff } from './tariffs.
 const DEFAULT_PERIOD_DAYS = 30;
 const MIN_RELIABLE_DAY_COUNT = 7;
 
-export interface Pricing {
+interface Pricing {
   tariffs: Tariff[];
   /** From the contract's latest bill that states one. The current month's is not known yet. */
   conversion: Conversion | null;

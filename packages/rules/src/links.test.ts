@@ -8,7 +8,7 @@ test('the app opens on the default number', () => {
   expect(chooseInitialLink([openLink, defaultLink])).toBe(defaultLink);
 });
 
-test('a default number that has ended and is paid up gives way to an open one', () => {
+test('an open number is chosen over a default that has ended and is paid up', () => {
   expect(
     chooseInitialLink([{ isDefault: true, hasEnded: true, hasOwedBills: false }, openLink]),
   ).toBe(openLink);

@@ -4,7 +4,7 @@ export const MAX_LINK_COUNT = 5;
 export const MAX_NICKNAME_LENGTH = 20;
 
 export const linkReportStates = ['received', 'removed', 'dismissed'] as const;
-export type LinkReportState = (typeof linkReportStates)[number];
+type LinkReportState = (typeof linkReportStates)[number];
 
 /** A `removed` user cannot link the contract again until staff dismiss the report. */
 export const linkReportTransitions: Transitions<LinkReportState> = {

@@ -32,7 +32,7 @@ export const roleOfQueue: Record<QueueKind, StaffRole> = {
   linkReports: 'billing',
 };
 
-/** A queue is counted no further than this, which bounds the cost of the front page. */
+/** A queue is counted no further than this, which bounds the cost of the overview. */
 export const MAX_QUEUE_COUNT = 10_000;
 
 /** What a new database needs before it can serve customers, in the order in which to enter it. */

@@ -1,14 +1,12 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { sumAmounts } from './bill-arithmetic.ts';
 import { addMinutes } from './calendar.ts';
 import { allocatePayment, checkPayment, getNextLateCheck } from './pay.ts';
 
 const shareLists = fc
   .array(fc.record({ amountKrw: fc.integer({ min: 1, max: 500_000 }), owedKrw: fc.nat(500_000) }))
   .map((shares) => shares.map((share, index) => ({ ...share, billId: `b-${index}` })));
-
-const sumAmounts = (items: { amountKrw: number }[]) =>
-  items.reduce((total, item) => total + item.amountKrw, 0);
 
 test('every won of a payment goes to a bill or to the excess', async () => {
   await fc.assert(

@@ -117,7 +117,7 @@ export const incidentKinds = [
 export type IncidentKind = (typeof incidentKinds)[number];
 
 export const incidentStates = ['open', 'resolved'] as const;
-export type IncidentState = (typeof incidentStates)[number];
+type IncidentState = (typeof incidentStates)[number];
 
 export const incidentTransitions: Transitions<IncidentState> = { open: ['resolved'], resolved: [] };
 

@@ -6,7 +6,7 @@ export const reportKinds = ['gasSmell', 'digging'] as const;
 export type ReportKind = (typeof reportKinds)[number];
 
 export const reportStates = ['received', 'acknowledged', 'closed'] as const;
-export type ReportState = (typeof reportStates)[number];
+type ReportState = (typeof reportStates)[number];
 
 export const reportTransitions: Transitions<ReportState> = {
   received: ['acknowledged'],

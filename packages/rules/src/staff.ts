@@ -13,5 +13,5 @@ export function buildSetupUrl(consoleOrigin: string, setupToken: string): string
   return `${consoleOrigin}/console/#/setup/${setupToken}`;
 }
 
-/** Stands in the audit log for a sign-in ID that no member has. That ID may be a mistyped password. */
+/** Replaces an unknown sign-in ID in the audit log, because that ID may be a mistyped password. */
 export const unknownActor = { id: 'ffffffff-ffff-ffff-ffff-ffffffffffff', name: 'Unknown ID' };

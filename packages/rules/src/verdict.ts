@@ -1,13 +1,13 @@
 /** Values interpolated into the message for a refusal, such as `{ previous: 1339 }`. */
 export type RefusalValues = Record<string, string | number>;
 
-export interface Refusal<Reason extends string> {
+interface Refusal<Reason extends string> {
   ok: false;
   reason: Reason;
   values?: RefusalValues;
 }
 
-/** The result of a rule. Every `Reason` is also an error code of the API. */
+/** The result of a rule. A `Reason` is an error code of the API or an `ImportCause`. */
 export type Verdict<Reason extends string, Value = undefined> =
   | { ok: true; value: Value }
   | Refusal<Reason>;

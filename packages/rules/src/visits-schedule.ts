@@ -15,12 +15,12 @@ const CHANGE_CUTOFF_TIME = '17:00';
 
 export type SlotCounts = Record<VisitSlot, number>;
 
-export interface DayLoad {
+interface DayLoad {
   capacity: SlotCounts;
   booked: SlotCounts;
 }
 
-export interface CentreSchedule {
+interface CentreSchedule {
   capacity: SlotCounts;
   /** 0 for Sunday through 6 for Saturday. */
   closedWeekdays: number[];
