@@ -8,7 +8,7 @@ import { Camera } from 'react-native-vision-camera';
 import { uploadFile } from '../../apps/mobile/src/features/files/upload-file';
 import { createUpload } from '../../apps/mobile/src/features/files/uploads';
 import { ReadingScreen } from '../../apps/mobile/src/features/readings/reading-screen';
-import { renderApp, sampleLink } from './support/render-app';
+import { pressButton, renderApp, sampleLink } from './support/render-app';
 
 const mockRequestPermission = jest.fn();
 const mockFileContent = new ArrayBuffer(4);
@@ -42,10 +42,6 @@ jest.mock('expo-file-system', () => ({
 }));
 
 const getCameraProps = () => jest.mocked(Camera).mock.lastCall?.[0];
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderReadingScreen() {
   return renderApp({

@@ -1,13 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { openDialler } from '../../apps/mobile/src/device/dialler';
 import { Screen } from '../../apps/mobile/src/ui/screen';
-import { renderApp } from './support/render-app';
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton, renderApp } from './support/render-app';
 
 describe('an app older than the minimum version', () => {
   beforeEach(async () => {

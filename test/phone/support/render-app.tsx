@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, configure, render, screen } from '@testing-library/react-native';
+import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -26,7 +26,7 @@ export const sampleLink = {
 
 /**
  * Renders the app with the given `routes` and opens `path`. `responses` maps `GET /links` and the like
- * to a body, or to a function of the request body; any other request fails as a network error.
+ * to a response body; any other request fails as a network error.
  * Returns the list of requests that the app has sent.
  */
 export async function renderApp({ routes, path, responses = {}, services = {}, token = null }) {
@@ -37,12 +37,7 @@ export async function renderApp({ routes, path, responses = {}, services = {}, t
     requests.push({ key, body, headers: config.headers });
     const response = { 'GET /links': { items: [sampleLink] }, ...responses }[key];
     if (!response) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
-    return {
-      status: 200,
-      headers: {},
-      config,
-      data: typeof response === 'function' ? await response(body) : response,
-    };
+    return { status: 200, headers: {}, config, data: response };
   };
   queryClient.clear();
   await secureStorage.setItem('session', JSON.stringify({ state: { token }, version: 0 }));
@@ -56,6 +51,10 @@ export async function renderApp({ routes, path, responses = {}, services = {}, t
   await screen.findAllByRole('heading');
   if (path) await act(() => router.push(path));
   return requests;
+}
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function setAirplaneMode(isOn) {

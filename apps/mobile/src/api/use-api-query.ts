@@ -11,7 +11,7 @@ interface CacheOptions {
 }
 
 type QueryOptions<Data> = CacheOptions &
-  Pick<UseQueryOptions<Data>, 'enabled' | 'staleTime' | 'refetchInterval' | 'placeholderData'>;
+  Pick<UseQueryOptions<Data>, 'enabled' | 'staleTime' | 'refetchInterval'>;
 
 /** The one way to load a screen's data. Render the result with `<QueryView>`. */
 export function useApiQuery<Key extends ReadKey>(

@@ -43,7 +43,6 @@ export function TextField<Values extends FieldValues>({
           autoCapitalize="none"
           autoCorrect={false}
           secureTextEntry={secureTextEntry && !isRevealed}
-          placeholderTextColor={colors.textMuted}
           maxFontSizeMultiplier={maxFontSizeMultiplier}
           {...inputProps}
           style={[

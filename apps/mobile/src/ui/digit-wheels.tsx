@@ -5,15 +5,7 @@ import { type ColorName, radius, spacing, useColors } from './theme';
 const MIN_WHEEL_COUNT = 4;
 
 /** A meter reading as the meter shows it. `decimals` are the digits of the red wheels. */
-export function DigitWheels({
-  value,
-  decimals = '',
-  label = String(value),
-}: {
-  value: number;
-  decimals?: string;
-  label?: string;
-}) {
+export function DigitWheels({ value, decimals = '' }: { value: number; decimals?: string }) {
   const colors = useColors();
   const renderWheels = (digits: string, color: ColorName) =>
     digits.split('').map((digit, index) => (
@@ -27,7 +19,7 @@ export function DigitWheels({
       </View>
     ));
   return (
-    <View accessible role="img" aria-label={label} style={styles.wheels}>
+    <View accessible role="img" aria-label={String(value)} style={styles.wheels}>
       {renderWheels(String(value).padStart(MIN_WHEEL_COUNT, '0'), 'faceplate')}
       {renderWheels(decimals, 'decimalWheel')}
     </View>

@@ -1,6 +1,6 @@
 import type { Link } from '@city-gas/contract/features/links';
 import { parseBirthDate } from '@city-gas/rules/auto-debit';
-import { type BankCode } from '@city-gas/rules/banks';
+import type { BankCode } from '@city-gas/rules/banks';
 import { getSeoulDate } from '@city-gas/rules/calendar';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';

@@ -7,7 +7,7 @@ import { Touchable } from '../../ui/touchable';
 const PLOT_HEIGHT = 132;
 const SWATCH_SIZE = 18;
 
-export interface ChartColumn {
+interface ChartColumn {
   label: string;
   value: number;
   /** Drawn behind `value`. */

@@ -15,14 +15,13 @@ import { ChannelSwitch } from './channel-switch';
 import { useHasPushPermission } from './push-permission';
 
 function PushOffBanner({ pushService }: { pushService: PushService }) {
-  const { t } = useTranslation('reminders');
-  const { t: translateGeneral } = useTranslation();
+  const { t } = useTranslation(['reminders', 'general']);
   if (useHasPushPermission(pushService) !== false) return null;
   return (
     <Banner tone="warning" icon={BellOff} title={t('pushOff.title')} message={t('pushOff.message')}>
       <Button
         variant="secondary"
-        label={translateGeneral('openSettings')}
+        label={t('general:openSettings')}
         onPress={() => pushService.openSettings()}
       />
     </Banner>

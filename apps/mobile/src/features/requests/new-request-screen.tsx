@@ -1,4 +1,5 @@
 import type { Link } from '@city-gas/contract/features/links';
+import { sumOwedKrw } from '@city-gas/rules/pay';
 import { requestKindNames, requestKinds } from '@city-gas/rules/requests';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
@@ -35,8 +36,8 @@ function RefundScreen(props: KindScreenProps) {
 function InstalmentScreen(props: KindScreenProps) {
   const { t } = useTranslation('requests');
   const balance = useBalance(props.link.customerNo);
-  const owedKrw = balance.data?.owedBills.reduce((total, bill) => total + bill.owedKrw, 0);
-  if (owedKrw) return <InstalmentForm {...props} owedKrw={owedKrw} />;
+  const owedKrw = sumOwedKrw(balance.data?.owedBills ?? []);
+  if (owedKrw > 0) return <InstalmentForm {...props} owedKrw={owedKrw} />;
   return (
     <Screen title={props.title}>
       <QueryView query={balance}>

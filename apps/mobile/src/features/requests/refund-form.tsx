@@ -1,5 +1,5 @@
 import type { Link } from '@city-gas/contract/features/links';
-import { type BankCode } from '@city-gas/rules/banks';
+import type { BankCode } from '@city-gas/rules/banks';
 import {
   checkRefundClaim,
   isRefundExplanationRequired,
