@@ -20,13 +20,13 @@ test("a returning customer's Home is drawn from the cache, and one request refre
     .poll(() => page.evaluate(() => sessionStorage.getItem('cache') ?? ''))
     .toContain('38120');
   await server.db.updateTable('bills').set({ amountKrw: 40_000 }).execute();
-  const replyGate = Promise.withResolvers();
+  const responseBarrier = Promise.withResolvers();
   const requestedPaths = [];
   await page.route(
     ({ pathname }) => !/^\/(app|dev)(\/|$)/.test(pathname),
     async (route) => {
       requestedPaths.push(new URL(route.request().url()).pathname);
-      await replyGate.promise;
+      await responseBarrier.promise;
       await route.continue();
     },
   );
@@ -34,7 +34,7 @@ test("a returning customer's Home is drawn from the cache, and one request refre
   await page.reload();
 
   await expect(getVisibleText(page, '₩38,120')).toBeVisible();
-  replyGate.resolve();
+  responseBarrier.resolve();
   await expect(getVisibleText(page, '₩40,000')).toBeVisible();
   expect(requestedPaths).toEqual([`/customers/${contract.customerNo}/home`]);
 });

@@ -38,7 +38,7 @@ test('acceptance 3: a wrong payer name shows the mismatch error and links nothin
   expect((await user.api('GET /links')).items).toEqual([]);
 });
 
-test('a lost reply keeps the form, and the retry succeeds with the same idempotency key', async ({
+test('a lost response keeps the form, and the retry succeeds with the same idempotency key', async ({
   page,
   server,
 }) => {

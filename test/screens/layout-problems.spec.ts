@@ -25,7 +25,7 @@ const faults = [
     'scrolls sideways: Total',
   ],
   [
-    'a cramped scrolling area',
+    'a scrolling area that is too short',
     '<p style="height: 8px; overflow: auto">Total</p>',
     'scrolls in under half of the window: Total',
   ],

@@ -1,4 +1,4 @@
-/** The texts of the iOS permission prompts. Android words its prompts itself. */
+/** The texts of the iOS permission prompts. Android supplies its own. */
 export const usageDescriptions = {
   ko: {
     NSCameraUsageDescription: '가스 계량기와 신청에 필요한 서류를 촬영할 때 카메라를 사용해요.',

@@ -18,7 +18,7 @@ export function describeRefusal(code: ErrorCode, values: RefusalValues = {}): st
   });
 }
 
-/** Words any failure of a request in the customer's language. */
+/** Returns the localized message for the `error` of any failed request. */
 export function describeError(error: unknown): string {
   if (isRefusal(error)) return describeRefusal(error.code, error.values);
   return i18n.t(error instanceof OfflineError ? 'noConnection' : 'requestFailed');

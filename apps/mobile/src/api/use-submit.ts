@@ -7,7 +7,7 @@ import { isRefusal, OfflineError } from './errors';
 import { queryClient } from './query-client';
 import { useApi } from './use-api';
 
-/** The part of a form that a submission talks to. `useAppForm` implements it. */
+/** The form methods that a submission calls. `useAppForm` implements it. */
 export interface SubmittedForm {
   /** Shows `error` beside its field. Returns `false` if the form has no such field. */
   showFieldError(error: ApiError): boolean;

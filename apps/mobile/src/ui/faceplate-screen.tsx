@@ -12,7 +12,7 @@ export function FaceplateScreen({
   return (
     <ScreenFrame
       {...props}
-      statusBarGround="faceplate"
+      statusBarColor="faceplate"
       header={
         <View style={{ backgroundColor: colors.faceplate }}>
           <OnFaceplateContext value>

@@ -36,8 +36,8 @@ export function RadioGroup<Value extends string>({
 }: RadioGroupProps<Value>) {
   const colors = useColors();
   const hasLargeText = useHasLargeText();
-  const isCramped = useScaledWidth() < minWidthForAllColumns[useLanguage()];
-  const fittingColumnCount = isCramped ? Math.max(columnCount - 1, 1) : columnCount;
+  const shouldDropColumn = useScaledWidth() < minWidthForAllColumns[useLanguage()];
+  const fittingColumnCount = shouldDropColumn ? Math.max(columnCount - 1, 1) : columnCount;
   return (
     <Grid role="radiogroup" aria-label={label} columnCount={fittingColumnCount}>
       {choices.map((choice) => {

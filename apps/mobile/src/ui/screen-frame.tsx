@@ -22,7 +22,7 @@ export interface ScreenContentProps {
 }
 
 interface ScreenFrameProps extends ScreenContentProps {
-  statusBarGround: 'background' | 'faceplate';
+  statusBarColor: 'background' | 'faceplate';
   /** Fixed above the scrolling area. */
   toolbar?: ReactNode;
   /** Full width, at the top of the scrolling area. */
@@ -32,7 +32,7 @@ interface ScreenFrameProps extends ScreenContentProps {
 /** The safe areas, scrolling and keyboard handling that `Screen` and `FaceplateScreen` share. */
 export function ScreenFrame({
   title,
-  statusBarGround,
+  statusBarColor,
   toolbar,
   header,
   footer,
@@ -49,8 +49,8 @@ export function ScreenFrame({
   useFocusEffect(
     useCallback(() => {
       setPageMetadata({ title: `${title} | ${buildSettings.supplierName[language]}`, language });
-      setStatusBarStyle(statusBarGround === 'faceplate' ? 'light' : 'auto');
-    }, [title, language, statusBarGround]),
+      setStatusBarStyle(statusBarColor === 'faceplate' ? 'light' : 'auto');
+    }, [title, language, statusBarColor]),
   );
 
   return (
@@ -60,7 +60,7 @@ export function ScreenFrame({
       keyboardVerticalOffset={-insets.bottom}
       style={[layout.fill, { backgroundColor: colors.background }]}
     >
-      <View style={{ height: insets.top, backgroundColor: colors[statusBarGround] }} />
+      <View style={{ height: insets.top, backgroundColor: colors[statusBarColor] }} />
       {toolbar}
       <ScrollArea resetKey={title}>
         {header}

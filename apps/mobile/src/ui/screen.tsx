@@ -48,7 +48,7 @@ export function Screen({ subtitle, onBack, ...props }: ScreenProps) {
   return (
     <ScreenFrame
       {...props}
-      statusBarGround="background"
+      statusBarColor="background"
       toolbar={
         <Touchable onPress={onBack ?? goBack} style={[layout.row, styles.backButton]}>
           <Icon icon={ArrowLeft} />

@@ -5,7 +5,7 @@ import { useSubmit } from '../../api/use-submit';
 import { useLanguage } from '../../i18n/language';
 import { useIsSignedIn } from '../../session';
 
-/** Keeps the account's language, in which messages are worded, equal to the app's. */
+/** Keeps the account's language, in which the server sends messages, equal to the app's. */
 export function useAccountLanguageSync(): void {
   const language = useLanguage();
   const isOnline = useIsOnline();

@@ -14,8 +14,8 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useSelectedLink } from '../links/queries';
 import { CallCentreButton } from './call-centre-button';
-import { CentreCallButton } from './centre-call-button';
 import { useCentres } from './queries';
+import { ServiceCentreButton } from './service-centre-button';
 import { useRegionChoices } from './use-region-choices';
 
 function CentreDetails({ centre }: { centre?: Centre }) {
@@ -30,7 +30,7 @@ function CentreDetails({ centre }: { centre?: Centre }) {
         </Text>
         <DetailRow label={t('hours')} value={(isEnglish && centre.hoursEn) || centre.hours} />
       </Panel>
-      <CentreCallButton centre={centre} />
+      <ServiceCentreButton centre={centre} />
     </Column>
   );
 }

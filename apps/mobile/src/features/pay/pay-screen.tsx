@@ -16,7 +16,7 @@ import { getLinkLabel } from '../links/link-label';
 import { RequireLink } from '../links/require-link';
 import { BillSelection, MethodFields } from './draft-fields';
 import { PaymentBanner } from './payment-banner';
-import { PendingActions, visitGateway } from './pending-actions';
+import { openGatewayPage, PendingActions } from './pending-actions';
 import { useCheckout } from './queries';
 import { type PaymentDraft, usePaymentDraft } from './use-payment-draft';
 
@@ -30,7 +30,7 @@ function PayButton({ draft, isDisabled }: { draft: PaymentDraft; isDisabled: boo
   const language = useLanguage();
   const submission = useSubmit('POST /payments', {
     async onSuccess(payment) {
-      await visitGateway(payment);
+      await openGatewayPage(payment);
       showResult(payment);
     },
   });

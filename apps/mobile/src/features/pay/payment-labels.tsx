@@ -33,7 +33,7 @@ export function usePaymentLabels({ method, issuer, payerName }: Payment) {
   };
 }
 
-/** Words a payment's status, as props for a `Banner` or a `StatusMessage`. */
+/** Returns the `Banner` or `StatusMessage` props that describe `payment.status`. */
 export function usePaymentOutcome(payment: Payment): {
   tone: Tone;
   title: string;

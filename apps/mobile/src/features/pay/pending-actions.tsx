@@ -5,7 +5,7 @@ import { openPaymentPage } from '../../device/payment-browser';
 import { SubmitButton } from '../../forms/submit-button';
 
 /** Resolves when the customer is back from the gateway's page, or at once if the payment is closed. */
-export async function visitGateway({ status, url }: Payment): Promise<void> {
+export async function openGatewayPage({ status, url }: Payment): Promise<void> {
   if (status === 'pending' && url) await openPaymentPage(url);
 }
 
@@ -21,7 +21,7 @@ export function PendingActions({
   const request = { params: { id: paymentId } };
   const resumption = useSubmit('GET /payments/:id', {
     async onSuccess(payment) {
-      await visitGateway(payment);
+      await openGatewayPage(payment);
       onResult();
     },
   });

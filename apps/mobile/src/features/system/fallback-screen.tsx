@@ -18,7 +18,7 @@ export function FallbackScreen({ title, message, footer }: FallbackScreenProps) 
     <ScreenFrame
       title={title}
       footer={footer}
-      statusBarGround="background"
+      statusBarColor="background"
       header={
         <Column gap="tiny" style={styles.header}>
           <Text variant="title" headingLevel={1}>

@@ -21,7 +21,7 @@ import { RadioGroup } from '../../ui/radio-group';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { CentreCallButton } from '../centres/centre-call-button';
+import { ServiceCentreButton } from '../centres/service-centre-button';
 import type { BookingForm } from './booking-form';
 import { Calendar } from './calendar';
 import type { BookableDaysQuery } from './queries';
@@ -115,7 +115,7 @@ export function TimeStep({ title, subtitle, onBack, ...action }: TimeStepProps) 
           <>
             {items.every((day) => day.freeSlots.length === 0) && (
               <Banner tone="warning" message={t('time.noFreeDay')}>
-                <CentreCallButton centre={centre} />
+                <ServiceCentreButton centre={centre} />
               </Banner>
             )}
             <Calendar

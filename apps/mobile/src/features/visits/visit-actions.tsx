@@ -10,7 +10,7 @@ import { Button } from '../../ui/button';
 import { askConfirmation } from '../../ui/confirmation';
 import { Column, Grid } from '../../ui/layout';
 import { toast } from '../../ui/toast';
-import { CentreCallButton } from '../centres/centre-call-button';
+import { ServiceCentreButton } from '../centres/service-centre-button';
 
 /** Change and Cancel for an open visit, or the centre's phone once the cut-off has passed. */
 export function VisitActions({ visit }: { visit: Visit }) {
@@ -23,7 +23,7 @@ export function VisitActions({ visit }: { visit: Visit }) {
   if (!visit.isChangeable) {
     return (
       <Banner message={t('cutoff.passed')}>
-        <CentreCallButton centre={visit.centre} />
+        <ServiceCentreButton centre={visit.centre} />
       </Banner>
     );
   }

@@ -17,7 +17,7 @@ import { QueryView } from '../../ui/query-view';
 import { DetailRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { CentreCallButton } from '../centres/centre-call-button';
+import { ServiceCentreButton } from '../centres/service-centre-button';
 import { CutoffNotice } from './cutoff';
 import { useRouteVisit } from './queries';
 import { VisitActions } from './visit-actions';
@@ -91,7 +91,7 @@ function VisitDetails({ visit }: { visit: Visit }) {
       <Column>
         <VisitActions visit={visit} />
         {visit.isChangeable && <CutoffNotice date={visit.date} />}
-        {!isPastCutoff && <CentreCallButton centre={visit.centre} />}
+        {!isPastCutoff && <ServiceCentreButton centre={visit.centre} />}
       </Column>
     </>
   );
