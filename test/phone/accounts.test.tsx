@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { addListener, getOtp, requestHint } from 'react-native-otp-verify';
 import { FindAccountScreen } from '../../apps/mobile/src/features/accounts/find-account-screen';
 import { renderApp } from './support/render-app';
@@ -59,6 +59,14 @@ if (Platform.OS === 'ios') {
     expect(await openCodeStep()).toHaveProp('autoComplete', 'one-time-code');
     expect(getOtp).not.toHaveBeenCalled();
   });
+
+  test('the back swipe is disabled in the code step', async () => {
+    await openCodeStep();
+
+    expect(screen.container.queryAll(({ props }) => props.gestureEnabled === false)).toHaveLength(
+      1,
+    );
+  });
 }
 
 if (Platform.OS === 'android') {
@@ -74,6 +82,16 @@ if (Platform.OS === 'android') {
     await act(() => addListener.mock.lastCall[0]('[온누리도시가스] 인증번호 048213\nAbCdEfGhIjK'));
 
     expect(screen.getByLabelText('Code')).toHaveDisplayValue('048213');
+  });
+
+  test('the hardware Back button returns from the code to the typed number', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openCodeStep();
+
+    const isHandled = await act(() => addBackListener.mock.lastCall[1]());
+
+    expect(isHandled).toBe(true);
+    expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('01000001234');
   });
 
   test('leaving the code screen stops listening for texts', async () => {

@@ -2,7 +2,8 @@ import { router, useFocusEffect, useNavigation } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { interceptBackButton } from '../device/back-button';
 import { Icon } from './icon';
 import { Column, layout } from './layout';
 import { type ScreenContentProps, ScreenFrame } from './screen-frame';
@@ -22,7 +23,7 @@ export function goHome(): void {
 
 interface ScreenProps extends ScreenContentProps {
   subtitle?: string;
-  /** Replaces `goBack`, for a screen with several steps. */
+  /** Returns to a form's previous step. The toolbar's and the system's Back buttons call it. */
   onBack?: () => void;
 }
 
@@ -34,16 +35,7 @@ export function Screen({ subtitle, onBack, ...props }: ScreenProps) {
   // The iOS back swipe would leave all the steps at once.
   useEffect(() => navigation.setOptions({ gestureEnabled: !hasSteps }), [navigation, hasSteps]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!onBack || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
+  useFocusEffect(useCallback(() => onBack && interceptBackButton(onBack), [onBack]));
 
   return (
     <ScreenFrame

@@ -7,7 +7,7 @@ import { toast } from '../../ui/toast';
 import { CurrentPasswordField, currentPasswordSchema } from './password-fields';
 import { RequireVerifiedPhone, type VerifiedPhone } from './require-verified-phone';
 
-function PasswordStep({ phoneToken, onRefusal }: VerifiedPhone) {
+function PasswordStep({ phoneToken, onRefusal, onBack }: VerifiedPhone) {
   const { t } = useTranslation('accounts');
   const form = useAppForm({
     defaultValues: { password: '' },
@@ -29,6 +29,7 @@ function PasswordStep({ phoneToken, onRefusal }: VerifiedPhone) {
     <Screen
       title={t('changePhone.title')}
       subtitle={t('changePhone.passwordSubtitle')}
+      onBack={onBack}
       footer={
         <SubmitButton
           submission={submission}

@@ -14,7 +14,7 @@ import { ResetPasswordStep } from './reset-password-step';
 
 function RecoverySteps(verifiedPhone: VerifiedPhone) {
   const { t } = useTranslation('accounts');
-  const { phoneToken, onRefusal } = verifiedPhone;
+  const { phoneToken, onRefusal, onBack } = verifiedPhone;
   const [accounts, setAccounts] = useState<RecoveredAccount[]>();
   const [loginId, setLoginId] = useState<string>();
   const form = useAppForm({
@@ -51,6 +51,7 @@ function RecoverySteps(verifiedPhone: VerifiedPhone) {
     <Screen
       title={t('recovery.title')}
       subtitle={t('recovery.nameSubtitle')}
+      onBack={onBack}
       footer={
         <SubmitButton submission={submission} label={t('recovery.find')} onPress={submitForm} />
       }

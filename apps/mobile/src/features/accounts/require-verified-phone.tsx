@@ -9,6 +9,8 @@ export interface VerifiedPhone {
   phoneToken: string;
   /** Starts the verification again if `error` says that the token has expired. */
   onRefusal: (error: ApiError) => void;
+  /** Returns to the phone number step. */
+  onBack: () => void;
 }
 
 interface RequireVerifiedPhoneProps {
@@ -21,13 +23,14 @@ interface RequireVerifiedPhoneProps {
 /** Renders `children` once the user has proved a phone number. */
 export function RequireVerifiedPhone({ children, ...props }: RequireVerifiedPhoneProps) {
   const [phoneToken, setPhoneToken] = useState<string>();
+  const restartVerification = () => setPhoneToken(undefined);
 
   function handleRefusal(error: ApiError) {
     if (error.code !== 'phoneTokenInvalid') return;
     toast.error(describeError(error));
-    setPhoneToken(undefined);
+    restartVerification();
   }
 
   if (!phoneToken) return <PhoneVerification {...props} onVerified={setPhoneToken} />;
-  return children({ phoneToken, onRefusal: handleRefusal });
+  return children({ phoneToken, onRefusal: handleRefusal, onBack: restartVerification });
 }

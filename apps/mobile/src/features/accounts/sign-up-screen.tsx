@@ -27,6 +27,7 @@ function CredentialsStep({
   agreedTermsIds,
   phoneToken,
   onRefusal,
+  onBack,
   onTermsOutdated,
 }: CredentialsStepProps) {
   const { t } = useTranslation('accounts');
@@ -53,6 +54,7 @@ function CredentialsStep({
     <Screen
       title={t('signUp.stepTitle', { step: 3 })}
       subtitle={t('signUp.credentialsSubtitle')}
+      onBack={onBack}
       footer={
         <SubmitButton submission={submission} label={t('signUp.submit')} onPress={submitForm} />
       }
