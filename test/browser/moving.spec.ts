@@ -66,3 +66,18 @@ test("a move out of the supplier's area books only the move-out", async ({ page,
 
   await expect(getVisibleText(page, '1 of 3 steps done')).toBeVisible();
 });
+
+test('leaving a move asks before it discards the move-out note', async ({ page, server }) => {
+  await createCentre(server);
+  await openApp(page, server, '/moving', (await createHousehold(server)).user);
+  await getButton(page, 'Book a move').click();
+  await chooseVisitTime(page, 'Thu, Jun 18', 'morning');
+  await getButton(page, 'Somewhere else').click();
+  await page.getByRole('textbox', { name: 'Note for the move-out' }).fill('Ring twice');
+
+  // Unlike the Back button, `history.back` leaves all the steps at once.
+  await page.evaluate(() => history.back());
+  await getButton(page, 'Leave').click();
+
+  await expect(getButton(page, 'Book a move')).toBeVisible();
+});

@@ -112,6 +112,22 @@ test('a meter that shows less than an estimate is reviewed, and the lower readin
   await expect(page.getByRole('img', { name: '1740' })).toBeVisible();
 });
 
+test('leaving a meter review asks before it discards the typed reading', async ({
+  page,
+  server,
+}) => {
+  const { user } = await createMeteredHousehold(server);
+  await openApp(page, server, '/readings', user);
+  await page.getByRole('textbox', { name: 'Meter reading' }).fill('1200');
+  await getButton(page, 'My meter shows less').click();
+  await expect(getButton(page, 'Ask for a review')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Meter reading' })).toHaveValue('1200');
+
+  await getButton(page, 'Back').click();
+
+  await expect(getVisibleText(page, 'Leave this form?')).toBeVisible();
+});
+
 test('staff decide readings from the keyboard, and the rest in bulk', async ({ page, server }) => {
   for (const value of [1351, 1352, 1353, 1354]) {
     await submitReading(await createMeteredHousehold(server), value);

@@ -2,6 +2,7 @@ import { sampleHouseholds } from '../../dev/sample-data/households.ts';
 import { createOfficeClient } from '../support/factories.ts';
 import {
   attachPhoto,
+  discardForm,
   fillField,
   launchApp,
   openPath,
@@ -47,13 +48,7 @@ export const readingStates: ScreenState[] = [
   ['reading', '/readings', openPath('/readings')],
   ['reading, below previous', '/readings', fillReading('readings:value', -5)],
   ['meter review', '/requests/new', pressControl('readings:form.showsLess')],
-  [
-    'reading, filled in',
-    '/readings',
-    pressControl('general:back'),
-    fillReading('readings:value', 900),
-    attachPhoto,
-  ],
+  ['reading, filled in', '/readings', discardForm, fillReading('readings:value', 900), attachPhoto],
   ['reading, unusual usage', '/readings', pressControl('readings:form.submit'), waitForSheet],
   [
     'reading, sent',

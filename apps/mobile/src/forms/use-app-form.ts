@@ -1,5 +1,4 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { usePreventRemove } from 'expo-router';
 import {
   type DefaultValues,
   type FieldValues,
@@ -7,11 +6,10 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { type AnyObjectSchema, object, type Schema } from 'yup';
 import { describeError } from '../api/errors';
 import type { SubmittedForm } from '../api/use-submit';
-import { askConfirmation } from '../ui/confirmation';
+import { useDiscardConfirmation } from './use-discard-confirmation';
 
 export type AppForm<Values extends FieldValues> = UseFormReturn<Values> & SubmittedForm;
 
@@ -29,32 +27,18 @@ export function useAppForm<Values extends FieldValues>({
   schemas,
   confirmsDiscard = true,
 }: FormOptions<Values>): AppForm<Values> {
-  const { t } = useTranslation();
   const form = useForm<Values>({
     defaultValues: defaultValues as DefaultValues<Values>,
     // `yupResolver` would add a second copy of yup to the bundle.
     resolver: standardSchemaResolver(
       object(schemas as Record<string, Schema>) as AnyObjectSchema,
       undefined,
-      {
-        raw: true,
-      },
+      { raw: true },
     ),
   });
 
   const { isDirty } = form.formState;
-  const allowRemoval = usePreventRemove(confirmsDiscard && isDirty, async ({ repeat }) => {
-    const question = {
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      isDestructive: true,
-    };
-    if (!(await askConfirmation(question))) return;
-    form.reset();
-    repeat();
-  });
+  const allowRemoval = useDiscardConfirmation(confirmsDiscard && isDirty, form.reset);
 
   return {
     ...form,

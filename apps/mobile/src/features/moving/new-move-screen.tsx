@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/errors';
 import { useSubmit } from '../../api/use-submit';
 import { SubmitButton } from '../../forms/submit-button';
+import { useDiscardConfirmation } from '../../forms/use-discard-confirmation';
 import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
@@ -30,8 +31,13 @@ function MoveSteps({ link }: { link: Link }) {
   const [region, setRegion] = useState<Region | null>(null);
   const forms = {
     moveOut: useBookingForm(link.address, { confirmsDiscard: false }),
-    moveIn: useBookingForm(''),
+    moveIn: useBookingForm('', { confirmsDiscard: false }),
   };
+  // One confirmation covers both forms, so that leaving does not ask twice.
+  const allowRemoval = useDiscardConfirmation(
+    Object.values(forms).some((form) => form.formState.isDirty),
+    () => Object.values(forms).forEach((form) => form.reset()),
+  );
   const days = { moveOut: useBookableDays(link.region), moveIn: useBookableDays(region) };
 
   /** Shows a refusal on a field such as `moveIn.slot` in the step that has that field. */
@@ -44,8 +50,13 @@ function MoveSteps({ link }: { link: Link }) {
     return true;
   }
 
+  function markSaved() {
+    Object.values(forms).forEach((form) => form.markSaved());
+    allowRemoval();
+  }
+
   const submission = useSubmit('POST /customers/:no/moves', {
-    form: { ...forms.moveIn, showFieldError },
+    form: { showFieldError, markSaved },
     onSuccess() {
       toast.success(t('form.booked'));
       router.dismissTo('/moving');

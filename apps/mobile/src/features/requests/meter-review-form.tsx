@@ -2,6 +2,7 @@ import type { Link } from '@city-gas/contract/features/links';
 import type { MeterStatus } from '@city-gas/contract/features/readings';
 import { parseReading } from '@city-gas/rules/readings-value';
 import { checkReviewValue, MAX_REQUEST_TEXT_LENGTH } from '@city-gas/rules/requests';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createOptionalTextSchema, createRuleSchema } from '../../forms/schemas';
 import { TextField } from '../../forms/text-field';
@@ -9,7 +10,7 @@ import { useAppForm } from '../../forms/use-app-form';
 import { Screen } from '../../ui/screen';
 import { MeterPhotoField } from '../files/meter-photo-field';
 import { UploadSubmitButton } from '../files/upload-submit-button';
-import { getFileIds, requiredPhotoSchema } from '../files/uploads';
+import { getFileIds, requiredPhotoSchema, type Upload } from '../files/uploads';
 import { PreviousReading } from '../readings/previous-reading';
 import { ReadingField } from '../readings/reading-field';
 import { useReviewDraft } from '../readings/review-draft';
@@ -27,7 +28,7 @@ export function MeterReviewForm({
   const { t } = useTranslation(['requests', 'readings']);
   const draft = useReviewDraft();
   const form = useAppForm({
-    defaultValues: { readingValue: draft.value, attachments: draft.photos, body: '' },
+    defaultValues: { readingValue: '', attachments: [] as Upload[], body: '' },
     schemas: {
       readingValue: createRuleSchema((input: string) => {
         const reading = parseReading(input);
@@ -39,6 +40,14 @@ export function MeterReviewForm({
       body: createOptionalTextSchema(MAX_REQUEST_TEXT_LENGTH),
     },
   });
+
+  // As default values the draft would not be dirty, and leaving would discard it without asking.
+  const { setValue } = form;
+  useEffect(() => {
+    setValue('readingValue', draft.value, { shouldDirty: true });
+    setValue('attachments', draft.photos, { shouldDirty: true });
+  }, [draft, setValue]);
+
   const submission = useRequestSubmission(form);
   const submitForm = form.handleSubmit((values) =>
     submission.submit({
