@@ -7,7 +7,7 @@ import { createTerms } from '../support/notices.ts';
 import { createMeteredHousehold } from '../support/readings.ts';
 import type { TestServer } from '../support/test-server.ts';
 import { chooseVisitTime } from '../support/visit-pages.ts';
-import { createCentre } from '../support/visits.ts';
+import { createCentre, createVisit } from '../support/visits.ts';
 
 async function openPayScreen(page: Page, server: TestServer) {
   const { user, contract } = await createHousehold(server);
@@ -128,6 +128,24 @@ test('Tab gives a radio button a focus ring, and the space bar selects it', asyn
   await page.keyboard.press('Space');
 
   await expect(transfer).toBeChecked();
+});
+
+test('an arrow key wraps around within its radio group', async ({ page, server }) => {
+  await openPayScreen(page, server);
+
+  await page.getByRole('radio', { name: 'Account transfer' }).press('ArrowDown');
+
+  await expect(page.getByRole('radio', { name: 'Card', exact: true })).toBeFocused();
+});
+
+test('an arrow key skips the days that cannot be booked', async ({ page, server }) => {
+  await createCentre(server, { amCapacity: 1, pmCapacity: 0 });
+  await createVisit(server, { type: 'moveIn', date: '2026-06-18' });
+  await openApp(page, server, '/visits/new?type=safetyCheck', (await createHousehold(server)).user);
+
+  await page.getByRole('radio', { name: 'Fri, Jun 19' }).press('ArrowLeft');
+
+  await expect(page.getByRole('radio', { name: 'Wed, Jun 17' })).toBeFocused();
 });
 
 test("the browser's Back button asks before it discards typed text", async ({ page, server }) => {
