@@ -84,7 +84,11 @@ export function createAppConfig(variables: BuildVariables): ExpoConfig {
       name: supplierName.ko,
       favicon: `${ASSETS}/icon/favicon.png`,
     },
-    experiments: { baseUrl: BASE_PATH },
+    experiments: {
+      baseUrl: BASE_PATH,
+      // The default mode puts every module that any two routes share in the first load.
+      chunking: { mode: 'granular' },
+    },
     plugins,
     extra: {
       publicUrl: origin,
