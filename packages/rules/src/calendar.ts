@@ -11,8 +11,15 @@ const DAY_MS = 86_400_000;
 // Korea has no daylight saving time, so a fixed offset is exact.
 const SEOUL_OFFSET_MS = 9 * 60 * MINUTE_MS;
 
+function formatTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** Runs several times in every request, and `toISOString` takes twice as long. */
 function formatUtcDate(epochMs: number): CalendarDate {
-  return new Date(epochMs).toISOString().slice(0, 10);
+  const date = new Date(epochMs);
+  const month = formatTwoDigits(date.getUTCMonth() + 1);
+  return `${date.getUTCFullYear()}-${month}-${formatTwoDigits(date.getUTCDate())}`;
 }
 
 export function getSeoulDate(instant: Date): CalendarDate {
@@ -53,7 +60,7 @@ export function getPeriod(date: CalendarDate): Period {
 
 export function addMonths(period: Period, monthCount: number): Period {
   const monthIndex = Number(period.slice(0, 4)) * 12 + Number(period.slice(5)) - 1 + monthCount;
-  return `${Math.floor(monthIndex / 12)}-${String((monthIndex % 12) + 1).padStart(2, '0')}`;
+  return `${Math.floor(monthIndex / 12)}-${formatTwoDigits((monthIndex % 12) + 1)}`;
 }
 
 export function getFirstDate(period: Period): CalendarDate {

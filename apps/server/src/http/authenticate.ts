@@ -62,11 +62,12 @@ async function authenticateUser({ request, services, now }: Attempt): Promise<Us
     .executeTakeFirstOrThrow(createUnauthenticatedError);
 }
 
-const contractQuery = prepareHouseholdQuery<Omit<LinkedContract, 'id'>>(
-  'linked-contract',
-  `contracts.customer_no as "customerNo", contracts.payer_name as "payerName", contracts.address,
+const contractQuery = prepareHouseholdQuery<Omit<LinkedContract, 'id'>>({
+  name: 'linked-contract',
+  parameterTypes: {},
+  columns: `contracts.customer_no as "customerNo", contracts.payer_name as "payerName", contracts.address,
    contracts.region, contracts.starts_on as "startsOn", contracts.ends_on as "endsOn"`,
-);
+});
 
 async function authenticateHousehold({
   request,
@@ -76,12 +77,10 @@ async function authenticateHousehold({
   const tokenHash = getBearerTokenHash(request);
   const { data: params } = householdParams.safeParse(request.params);
   if (!params) throw new RequestError('customerNoInvalid', { field: 'no' });
-  const { userId, contractId, ...contract } = await contractQuery.execute({
-    services,
-    tokenHash,
-    now,
-    params,
-  });
+  const { userId, contractId, ...contract } = await contractQuery.execute(
+    { services, tokenHash, now, params },
+    {},
+  );
   return { userId, tokenHash, contract: { id: contractId, ...contract } };
 }
 

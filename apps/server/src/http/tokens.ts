@@ -8,7 +8,8 @@ export function generateToken(): string {
 }
 
 export function hashToken(token: string): Buffer {
-  return hash('sha256', token, 'buffer');
+  // The `buffer` encoding allocates outside Node's buffer pool, which costs more than the hash.
+  return Buffer.from(hash('sha256', token), 'hex');
 }
 
 export function getBearerTokenHash(request: FastifyRequest): Buffer {

@@ -24,11 +24,12 @@ export interface HomeRow {
 
 /**
  * Selects the facts of every number that the user has linked, since the switcher marks those that
- * need attention. `$4` is today. A move-in has no contract yet, so it goes with the requested number.
+ * need attention. A move-in has no contract yet, so it goes with the requested number.
  */
-export const homeQuery = prepareHouseholdQuery<HomeRow>(
-  'home',
-  `(select default_customer_no from users where users.id = sessions.user_id) as "defaultCustomerNo",
+export const homeQuery = prepareHouseholdQuery<HomeRow, 'today'>({
+  name: 'home',
+  parameterTypes: { today: 'date' },
+  columns: `(select default_customer_no from users where users.id = sessions.user_id) as "defaultCustomerNo",
    ${UNSEEN_PAYMENT_ID_SQL} as "unseenPaymentId",
    (select json_agg(link_row) from (
       select
@@ -49,7 +50,7 @@ export const homeQuery = prepareHouseholdQuery<HomeRow>(
           from visits
           where (contract_id = contract.id
               or (contract_id is null and user_id = own.user_id and contract.id = links.contract_id))
-            and date >= $4 and state not in ('done', 'cancelled')
+            and date >= request.today and state not in ('done', 'cancelled')
           order by date, slot limit 1) as "nextVisit",
         (select json_build_object('id', id, 'kind', kind, 'state', state) from requests
           where user_id = own.user_id and contract_id = contract.id and has_unseen_update
@@ -59,4 +60,4 @@ export const homeQuery = prepareHouseholdQuery<HomeRow>(
       where own.user_id = links.user_id
       order by own.position
    ) link_row) as "linkRows"`,
-);
+});

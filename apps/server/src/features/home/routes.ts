@@ -6,7 +6,7 @@ import { homeQuery } from './home-query.ts';
 export function addHomeRoutes(router: Router): void {
   router.addHotRead('GET /customers/:no/home', async (context) => {
     const { today, params } = context;
-    const row = await homeQuery.execute(context, today);
+    const row = await homeQuery.execute(context, { today });
     return buildHome(row, params.no, today, await loadOverdueCutoff(context));
   });
 }
