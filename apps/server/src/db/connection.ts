@@ -6,6 +6,8 @@ import type { DB } from './schema.ts';
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A new connection is a new PostgreSQL process with empty caches, and pg would drop it after 10 s. */
+const IDLE_TIMEOUT_MS = 10 * 60_000;
 
 const types = new pg.TypeOverrides();
 // pg's default parser would turn a calendar date into midnight in the host's time zone.
@@ -23,6 +25,7 @@ export function connectDatabase(options: ConnectionOptions): { pool: pg.Pool; db
     connectionString: options.databaseUrl,
     max: options.poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     // Detects a database host that vanished without closing its connections.
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
