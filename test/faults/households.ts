@@ -7,6 +7,8 @@ export interface Member {
   knownPayerNames: Set<string>;
   /** Every string in every reply that this member has received. */
   receivedStrings: Set<string>;
+  /** The households whose links this member keeps for the rest of the run. */
+  linkedHouseholds: Household[];
   /** Set by the first sign-in. */
   api?: ApiClient;
 }
@@ -47,6 +49,7 @@ function generateMember(): Member {
     phone: `0100${serial}`,
     knownPayerNames: new Set(),
     receivedStrings: new Set(),
+    linkedHouseholds: [],
   };
 }
 

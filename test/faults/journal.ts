@@ -1,13 +1,25 @@
+import type { Bill } from '@city-gas/contract/features/bills';
+import type { Home } from '@city-gas/contract/features/home';
 import type { ImportSummary, JsonRow } from '@city-gas/contract/features/imports';
 import type { Payment } from '@city-gas/contract/features/pay';
 import type { Visit } from '@city-gas/contract/features/visits';
 import type { ImportKind } from '@city-gas/rules/imports';
+import type { Household } from './households.ts';
 
 export interface ImportRecord {
   kind: ImportKind;
   rows: JsonRow[];
   /** `undefined` if the server refused the import. */
   summary: ImportSummary | undefined;
+}
+
+/** The replies that a member got for Home and for one year of bills of a linked contract. */
+interface ReadRecord {
+  loginId: string;
+  contract: Household['contract'];
+  year: number;
+  home: Home;
+  bills: Bill[];
 }
 
 /** What the clients were told. The checks compare it with the database and the providers' records. */
@@ -26,6 +38,7 @@ export function createJournal() {
     /** The IDs of the readings that staff accepted and the reports that they acknowledged. */
     decidedIds: new Set<string>(),
     imports: [] as ImportRecord[],
+    reads: [] as ReadRecord[],
     /** Writes whose retry was not answered with the reply that had been lost. */
     replayMismatches: [] as string[],
     faultCounts: new Map<string, number>(),

@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { inspect } from 'node:util';
 import { billingClerkSteps } from './actors/billing-clerk.ts';
+import { readInBurst } from './actors/burst-reader.ts';
 import { customerSteps } from './actors/customer.ts';
 import { deskStaffSteps } from './actors/desk-staff.ts';
 import { reportSmell } from './actors/smell-reporter.ts';
@@ -39,6 +40,7 @@ function listLoops({ cluster }: RunContext, { concurrency, paymentsPerFault }: R
     ...outageLoops,
     { steps: processFaultSteps, pausePaymentCount: paymentsPerFault },
     { steps: billingClerkSteps, pausePaymentCount: paymentsPerFault },
+    { steps: [readInBurst], pausePaymentCount: paymentsPerFault / 2 },
     { steps: deskStaffSteps, pausePaymentCount: 20 },
     { steps: [reportSmell], pausePaymentCount: 20 },
     { steps: [advanceClock], pausePaymentCount: 5 },

@@ -33,6 +33,10 @@ async function signInMember(
   if (context.random.drawBoolean(0.2)) expoPush.ticketErrors.set(pushToken, 'DeviceNotRegistered');
   await api('POST /devices', { body: { pushToken, platform: 'android' } });
   await linkContract(context, { ...member, api }, household);
+  // The nickname identifies the user for whom a Home reply was built.
+  const params = { no: household.contract.customerNo };
+  await api('PATCH /links/:no', { params, body: { nickname: member.loginId } });
+  member.linkedHouseholds.push(household);
   return Object.assign(member, { api });
 }
 

@@ -19,15 +19,19 @@ export async function linkRelatives(context: RunContext, session: Session): Prom
   const { households, journal, random } = context;
   const { member, params } = session;
   const candidates = households.filter(({ contract }) => contract.customerNo !== params.no);
+  const relatives = random.pickItems(candidates, MAX_LINK_COUNT);
   const links = await Promise.all(
-    random
-      .pickItems(candidates, MAX_LINK_COUNT)
+    relatives
       .map((relative) => linkContract(context, member, relative))
       .map((request) => allowRefusal(request, 'linkLimitReached', 'alreadyLinked', 'rateLimited')),
   );
-  for (const link of links) {
-    if (!link || random.drawBoolean(0.6)) continue;
-    await member.api('DELETE /links/:no', { params: { no: link.customerNo } });
-    journal.links.set(`${member.loginId} ${link.customerNo}`, false);
+  for (const relative of relatives.filter((_, index) => links[index])) {
+    if (random.drawBoolean(0.6)) {
+      member.linkedHouseholds.push(relative);
+      continue;
+    }
+    const { customerNo } = relative.contract;
+    await member.api('DELETE /links/:no', { params: { no: customerNo } });
+    journal.links.set(`${member.loginId} ${customerNo}`, false);
   }
 }
