@@ -29,13 +29,16 @@ export function createJournal() {
     payments: new Map<string, Payment>(),
     /** The latest reply about each visit, by its unique note. */
     visits: new Map<string, Visit & { bookerLoginId: string }>(),
+    changedVisitIds: new Set<string>(),
     /** The values of the latest concurrent submissions, by reading ID. */
     readingValues: new Map<string, number[]>(),
     /** Whether the link must exist, by `<loginId> <customerNo>`. */
     links: new Map<string, boolean>(),
+    /** The keys of `links` that were removed at any time. */
+    removedLinkKeys: new Set<string>(),
     /** Report IDs, by their unique location. */
     reportIds: new Map<string, string>(),
-    /** The IDs of the readings that staff accepted and the reports that they acknowledged. */
+    /** The IDs of the accepted readings, the confirmed visits and the acknowledged reports. */
     decidedIds: new Set<string>(),
     imports: [] as ImportRecord[],
     reads: [] as ReadRecord[],

@@ -29,11 +29,12 @@ async function acceptReadings({ office, journal, random }: RunContext): Promise<
   }
 }
 
-async function confirmVisits({ office, random }: RunContext): Promise<void> {
+async function confirmVisits({ office, journal, random }: RunContext): Promise<void> {
   const { items } = await office('GET /office/visits', { query: { state: 'unconfirmed' } });
   for (const { id, version } of random.pickItems(items, DECISIONS_PER_STEP)) {
     const body = { state: 'confirmed', version } as const;
-    await allowConflict(office('PATCH /office/visits/:id', { params: { id }, body }));
+    const reply = await allowConflict(office('PATCH /office/visits/:id', { params: { id }, body }));
+    if (reply) journal.decidedIds.add(id);
   }
 }
 

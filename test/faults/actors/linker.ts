@@ -33,5 +33,6 @@ export async function linkRelatives(context: RunContext, session: Session): Prom
     const { customerNo } = relative.contract;
     await member.api('DELETE /links/:no', { params: { no: customerNo } });
     journal.links.set(`${member.loginId} ${customerNo}`, false);
+    journal.removedLinkKeys.add(`${member.loginId} ${customerNo}`);
   }
 }

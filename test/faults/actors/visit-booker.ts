@@ -31,6 +31,7 @@ async function bookVisit(
       'visitClosed',
     );
     if (reply) journal.visits.set(note, { ...reply, bookerLoginId: loginId });
+    if (reply?.state === 'changed') journal.changedVisitIds.add(reply.id);
     return reply;
   }
 

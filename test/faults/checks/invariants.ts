@@ -1,6 +1,8 @@
-import { MAX_LINK_COUNT } from '@city-gas/rules/links';
 import { sql } from 'kysely';
 import type { CheckResult, RunContext } from '../context.ts';
+
+/** Not imported from the rules, so that a wrong limit there fails the check. */
+const MAX_LINK_COUNT = 5;
 
 /** The column whose value identifies a row of each kind of import. */
 const keyColumns = { contracts: 'payerName', bills: 'id', receipts: 'receiptNo' };

@@ -1,13 +1,15 @@
 import { channels } from '@city-gas/rules/outbox';
 import type { CheckResult, RunContext } from '../context.ts';
-import { CURRENT_PERIOD } from '../imports.ts';
+import type { Journal } from '../journal.ts';
 import { countKeys, sumValues } from './compare.ts';
+import { deriveDueMessages, type DueMessage } from './due-messages.ts';
 
 function listMessages({ cluster }: RunContext) {
   return cluster.db
     .selectFrom('messages')
     .leftJoin('users', 'users.id', 'messages.userId')
-    .select(['messages.id', 'type', 'refId', 'state', 'reason', 'loginId'])
+    .leftJoin('contracts', 'contracts.id', 'messages.contractId')
+    .select(['messages.id', 'type', 'refId', 'state', 'reason', 'loginId', 'customerNo'])
     .select(['pushStatus as push', 'messengerStatus as messenger', 'smsStatus as sms'])
     .select((row) => row.fn.coalesce('messages.phone', 'users.phone').as('phone'))
     .execute();
@@ -15,30 +17,18 @@ function listMessages({ cluster }: RunContext) {
 
 type Message = Awaited<ReturnType<typeof listMessages>>[number];
 
-/** Derives the due messages from their causes, as `<type> <refId> <loginId>`. */
-async function listDueMessageKeys({ cluster, journal }: RunContext): Promise<string[]> {
-  const { db, providers } = cluster;
-  const unpaidBills = await db
-    .selectFrom('bills')
-    .innerJoin('links', 'links.contractId', 'bills.contractId')
-    .innerJoin('users', 'users.id', 'links.userId')
-    .select(['bills.id', 'loginId'])
-    .where('period', '=', CURRENT_PERIOD)
-    .whereRef('paidKrw', '<', 'amountKrw')
-    .execute();
-  const payments = await db
-    .selectFrom('payments')
-    .innerJoin('users', 'users.id', 'payments.userId')
-    .select(['payments.id', 'loginId'])
-    .execute();
-  const refundedPayments = payments.filter(({ id }) =>
-    providers.toss.records.paymentsByOrderId.get(id)?.status.endsWith('CANCELED'),
-  );
-  return [
-    ...unpaidBills.map(({ id, loginId }) => `billIssued ${id} ${loginId}`),
-    ...refundedPayments.map(({ id, loginId }) => `paymentRefunded ${id} ${loginId}`),
-    ...journal.visits.values().map(({ id, bookerLoginId }) => `visitBooked ${id} ${bookerLoginId}`),
-  ];
+function* findOmittedMessages(dueMessages: DueMessage[], messages: Message[]) {
+  const formatKey = ({ type, refId, loginId }: DueMessage | Message) =>
+    `${type} ${refId} ${loginId}`;
+  const messagesByKey = Map.groupBy(messages, formatKey);
+  for (const dueMessage of dueMessages) {
+    const key = formatKey(dueMessage);
+    const matches = messagesByKey.get(key);
+    if (!matches) yield `${key} was never enqueued`;
+    else if (!dueMessage.canBeObsolete && matches.some(({ reason }) => reason === 'obsolete')) {
+      yield `${key} was skipped, but still applies`;
+    }
+  }
 }
 
 /** Each key is as specific as that provider's records allow. */
@@ -66,19 +56,24 @@ function listReceivedKeys({ cluster }: RunContext): string[] {
   ];
 }
 
-function isSettled({ state, reason }: Message): boolean {
-  if (state === 'skipped') return reason === 'obsolete' || reason === 'unlinked';
-  return state === 'sent' || (state === 'failed' && reason !== null);
+function isSuccessful({ status }: { status: string | null }): boolean {
+  return status === 'delivered' || status === 'accepted';
+}
+
+function isSettled(message: Message, { removedLinkKeys }: Journal): boolean {
+  const { state, reason, loginId, customerNo } = message;
+  if (state === 'sent') return listSends(message).some(isSuccessful);
+  if (state === 'failed') return reason !== null;
+  if (state === 'pending') return false;
+  if (reason === 'unlinked') return removedLinkKeys.has(`${loginId} ${customerNo}`);
+  return reason === 'obsolete';
 }
 
 export async function checkMessages(context: RunContext): Promise<CheckResult> {
   const messages = await listMessages(context);
-  const storedKeys = new Set(messages.map((row) => `${row.type} ${row.refId} ${row.loginId}`));
-  const dueKeys = await listDueMessageKeys(context);
+  const dueMessages = await Array.fromAsync(deriveDueMessages(context));
   const sends = messages.flatMap(listSends);
-  const successfulSends = sends.filter(
-    ({ status }) => status === 'delivered' || status === 'accepted',
-  );
+  const successfulSends = sends.filter(isSuccessful);
   const sendCounts = countKeys(sends.map((send) => send.key));
   const receivedCounts = countKeys(listReceivedKeys(context));
   const repeatCounts = receivedCounts
@@ -87,9 +82,9 @@ export async function checkMessages(context: RunContext): Promise<CheckResult> {
 
   return {
     violations: [
-      ...dueKeys.filter((key) => !storedKeys.has(key)).map((key) => `${key} was never enqueued`),
+      ...findOmittedMessages(dueMessages, messages),
       ...messages
-        .filter((message) => !isSettled(message))
+        .filter((message) => !isSettled(message, context.journal))
         .map(({ id, type, state, reason }) => `Message ${id} (${type}) is ${state}: ${reason}`),
       ...countKeys(successfulSends.map((send) => send.key))
         .entries()
@@ -101,7 +96,7 @@ export async function checkMessages(context: RunContext): Promise<CheckResult> {
     ],
     figures: {
       ...Object.fromEntries(countKeys(messages.map(({ state }) => `messages ${state}`).sort())),
-      'due messages derived from their causes': dueKeys.length,
+      'due messages derived from their causes': dueMessages.length,
       'sends that the providers received': sumValues(receivedCounts.values()),
       'repeats among them': sumValues(repeatCounts),
     },

@@ -23,6 +23,18 @@ async function findUnbackedBills(db: Database): Promise<string[]> {
   );
 }
 
+/** A payment must be approved if, and only if, the gateway charged exactly its amount. */
+async function findWrongStatuses(db: Database, chargedKrw: Map<string, number>): Promise<string[]> {
+  const payments = await db.selectFrom('payments').select(['id', 'status', 'amountKrw']).execute();
+  return payments
+    .filter(
+      ({ id, status, amountKrw }) => (status === 'approved') !== (chargedKrw.get(id) === amountKrw),
+    )
+    .map(
+      ({ id, status }) => `Payment ${id} is ${status}, with ${chargedKrw.get(id) ?? 0} won charged`,
+    );
+}
+
 /** Staff must review a wrong amount and a refused refund. Every other incident must have cleared. */
 async function findUnexplainedIncidents(db: Database): Promise<string[]> {
   const incidents = await db
@@ -48,6 +60,7 @@ export async function checkMoney({ cluster, journal }: RunContext): Promise<Chec
       status === 'DONE' ? amount : -amount,
     ]),
   );
+  const chargedKrw = sumByKey(charges.map((charge) => [charge.orderId, charge.amount]));
   const entries = await listAppEntries(db);
   const ledgerKrw = sumByKey(entries.map((entry) => [entry.paymentId, entry.amountKrw]));
   const misdirectedEntries = entries
@@ -58,13 +71,14 @@ export async function checkMoney({ cluster, journal }: RunContext): Promise<Chec
     violations: [
       ...listDifferences('Won in the ledger for payment', gatewayKrw, ledgerKrw),
       ...misdirectedEntries,
+      ...(await findWrongStatuses(db, chargedKrw)),
       ...(await findUnbackedBills(db)),
       ...(await findUnexplainedIncidents(db)),
     ],
     figures: {
       'charges at the gateway': charges.length,
       'refunds at the gateway': refunds.length,
-      'won charged': sumValues(charges.map((charge) => charge.amount)),
+      'won charged': sumValues(chargedKrw.values()),
       'won refunded': sumValues(refunds.map((refund) => refund.amount)),
       'won on bills or in credit': sumValues(ledgerKrw.values()),
     },

@@ -22,7 +22,7 @@ async function* verifyVisits({ cluster, journal }: RunContext) {
     .select(['note', 'date', 'slot', 'state', 'endsOn'])
     .execute();
   const rowsByNote = Map.groupBy(rows, (row) => row.note);
-  for (const [note, { date, slot, state }] of journal.visits) {
+  for (const [note, { id, date, slot, state }] of journal.visits) {
     const matches = rowsByNote.get(note) ?? [];
     if (matches.length !== 1) yield `${note} is stored ${matches.length} times`;
     for (const row of matches) {
@@ -30,6 +30,7 @@ async function* verifyVisits({ cluster, journal }: RunContext) {
       // The end of a contract cancels its visits.
       const shouldBeCancelled = state === 'cancelled' || row.endsOn !== null;
       if (shouldBeCancelled !== (row.state === 'cancelled')) yield `${note} is ${row.state}`;
+      if (journal.decidedIds.has(id) && row.state === 'requested') yield `${note} is not confirmed`;
     }
   }
 }
@@ -57,6 +58,16 @@ async function* verifyLinks({ cluster, journal }: RunContext) {
   for (const [key, shouldExist] of journal.links) {
     if (storedKeys.has(key) === shouldExist) continue;
     yield `Link ${key} is ${shouldExist ? 'missing' : 'not removed'}`;
+  }
+}
+
+/** A push token is its member's login ID. The server drops one that Expo rejects. */
+async function* verifyDevices({ cluster, households }: RunContext) {
+  const rows = await cluster.db.selectFrom('devices').select('pushToken').execute();
+  const storedTokens = new Set(rows.map((row) => row.pushToken));
+  for (const { api, loginId } of households.flatMap((household) => household.members)) {
+    if (!api || cluster.providers.expoPush.ticketErrors.has(loginId)) continue;
+    if (!storedTokens.has(loginId)) yield `The device of ${loginId} is missing`;
   }
 }
 
@@ -112,6 +123,7 @@ const verifiers = [
   verifyVisits,
   verifyReadings,
   verifyLinks,
+  verifyDevices,
   verifyReports,
   verifyBills,
   verifyReceipts,

@@ -26,12 +26,15 @@ export function listOutageSteps(providerName: ProviderName): Step[] {
   const faults = ['unavailable', 'hang', 'dropResponse'] as const;
   return faults.map((fault) => async ({ cluster, journal, random }) => {
     const simulator = cluster.providers[providerName];
+    const faultName = `provider call: ${providerName} ${fault}`;
+    // Reports a count of 0 if no call meets the fault.
+    incrementCount(journal.faultCounts, faultName, 0);
     // A partial outage lets a lookup succeed and the confirmation that follows it fail.
     const faultProbability = random.pickItem([0.4, 1]);
     simulator.setFaultPolicy((request) => {
       const permanentFault = getPermanentFault(request);
       if (permanentFault || !random.drawBoolean(faultProbability)) return permanentFault;
-      incrementCount(journal.faultCounts, `provider call: ${providerName} ${fault}`);
+      incrementCount(journal.faultCounts, faultName);
       return fault;
     });
     await setTimeout(random.drawInteger(300, 1500));
