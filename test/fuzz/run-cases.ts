@@ -4,21 +4,17 @@ import type { Scenario } from '../access/restorable-scenario.ts';
 import type { Sample } from '../access/samples/list-samples.ts';
 import { type RawRequest, sendRawRequest } from '../access/send-request.ts';
 import { type FuzzCase, listFieldCases } from './field-cases.ts';
-import { listFileCases, listTransportCases } from './transport-cases.ts';
+import { listTransportCases } from './transport-cases.ts';
 
-const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+export const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
 
-/** Returns at most `maxCount` of the route's cases. `seed` decides which, and their order. */
+/** Returns at most `maxCount` field and transport cases. `seed` decides which, and their order. */
 export async function selectCases(
   sample: Sample,
   seed: number,
   maxCount: number,
 ): Promise<FuzzCase[]> {
-  const cases = [
-    ...listFieldCases(sample),
-    ...listTransportCases(sample),
-    ...listFileCases(sample),
-  ];
+  const cases = [...listFieldCases(sample), ...listTransportCases(sample)];
   const length = Math.min(maxCount, cases.length);
   const selection = fc.shuffledSubarray(cases, { minLength: length, maxLength: length });
   const [selectedCases = []] = await fc.sample(selection, { seed, numRuns: 1 });
