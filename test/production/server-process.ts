@@ -22,16 +22,18 @@ export function spawnServerProcess({
 }: ProcessOptions) {
   const child = spawn(process.execPath, [entryPath, role], { env: environment });
   const exit = once(child, 'exit');
-  const errorOutput = text(child.stderr);
+  const exitReason = Promise.all([text(child.stderr), exit]).then(
+    ([errorOutput]) => `${child.signalCode ?? `code ${child.exitCode}`}: ${errorOutput}`,
+  );
   const logLines = createInterface({ input: child.stdout });
 
   return {
     /** Emits `line` for each JSON log line. */
     logLines,
-    /** Resolves with standard error when the process exits. */
-    errorOutput,
+    /** Resolves on exit, with the signal or the exit code, and standard error. */
+    exitReason,
     sendSignal: (signal: NodeJS.Signals) => child.kill(signal),
-    /** Resolves at the next log line with this `msg`. Rejects with standard error on exit. */
+    /** Resolves at the next log line with this `msg`. Rejects with `exitReason` on exit. */
     waitForLog: (message: string) =>
       new Promise<void>((resolve, reject) => {
         logLines.on('line', function checkLine(line) {
@@ -39,7 +41,7 @@ export function spawnServerProcess({
           logLines.off('line', checkLine);
           resolve();
         });
-        void errorOutput.then((output) => reject(new Error(`The process exited: ${output}`)));
+        void exitReason.then((reason) => reject(new Error(`The process exited with ${reason}`)));
       }),
     /** Resolves with the exit code, which is `null` if the signal killed the process. */
     async stop(signal: NodeJS.Signals = 'SIGTERM') {

@@ -40,10 +40,10 @@ export async function startSupervisor(
     });
     const started = { child, url: `http://127.0.0.1:${port}`, isRunning: true };
     child.logLines.on('line', (line) => recordSqlError(journal, line));
-    void child.errorOutput.then((output) => {
+    void child.exitReason.then((reason) => {
       if (!started.isRunning) return;
       started.isRunning = false;
-      incrementCount(journal.unexpectedErrors, `A ${role} exited by itself: ${output}`);
+      incrementCount(journal.unexpectedErrors, `A ${role} exited by itself with ${reason}`);
     });
     return started;
   }
@@ -67,7 +67,8 @@ export async function startSupervisor(
     async runDueWork() {
       const completion = instance.child.waitForLog('Due work finished');
       instance.child.sendSignal('SIGUSR2');
-      await completion;
+      // A crash or a failed restart is already in the journal, which a rejection would hide.
+      await completion.catch(() => {});
     },
     async [Symbol.asyncDispose]() {
       await killInstance();
