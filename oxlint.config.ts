@@ -7,6 +7,7 @@ const serverLayers = [
   ['pay', 'auto-debit', 'readings', 'reports'],
   ['visits', 'requests'],
   ['home', 'moving', 'reminders', 'imports', 'exports', 'account-deletion', 'insights', 'papers'],
+  ['customers', 'overview', 'system'],
 ];
 
 const nonProductionImports = {
