@@ -61,7 +61,7 @@ async function expectIsolation(scenario: Scenario, samples: Sample[], caller: Re
   }
 }
 
-describe('no route escapes this file', () => {
+describe('route coverage', () => {
   test('every route of the contract has exactly one sample request', ({ scenario }) => {
     const sampleKeys = listSamples(scenario.ids).map((sample) => sample.key);
 

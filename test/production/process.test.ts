@@ -85,7 +85,7 @@ test('SIGTERM lets a request in flight finish, then the process exits with 0', a
   expect(await exitCode).toBe(0);
 });
 
-test('the server and the worker ride out a database restart', async ({ deployment }) => {
+test('the server and the worker recover from a database restart', async ({ deployment }) => {
   const proxy = await startDatabaseProxy(deployment.environment.DATABASE_URL);
   onTestFinished(() => proxy.stop());
   await deployment.startProcess({ environment: { DATABASE_URL: proxy.url } });

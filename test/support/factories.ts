@@ -1,6 +1,7 @@
 import type { StaffRole } from '@city-gas/rules/staff';
 import type { Insertable } from 'kysely';
 import type { DB } from '../../apps/server/src/db/schema.ts';
+import { createApiKey } from '../../apps/server/src/features/staff/api-keys.ts';
 import { generateToken, hashToken } from '../../apps/server/src/http/tokens.ts';
 import type { TestServer } from './test-server.ts';
 
@@ -114,15 +115,7 @@ export async function createHousehold(
 
 /** Returns a client that calls the office API with a new API key. */
 export async function createOfficeClient(server: TestServer, role: StaffRole = 'admin') {
-  const token = generateToken();
-  await server.db
-    .insertInto('apiKeys')
-    .values({
-      name: `${role} key`,
-      role,
-      tokenHash: hashToken(token),
-      createdAt: server.standIns.clock.now(),
-    })
-    .execute();
+  const now = server.standIns.clock.now();
+  const { token } = await createApiKey(server.db, { name: `${role} key`, role }, now);
   return server.createClient(token);
 }

@@ -1,9 +1,7 @@
-import { TOTP } from 'otpauth';
+import { generateTotpCode } from '../../support/staff.ts';
 import type { SampleIds, Samples } from './ids.ts';
 
 export const NEW_PASSWORD = 'warm kitchen table';
-
-const generateCode = (totpKey: string) => new TOTP({ secret: totpKey }).generate();
 
 /** Also the allowlist of public routes: a route that is not listed here must refuse a signed-out caller. */
 export function buildPublicSamples(ids: SampleIds): Samples {
@@ -57,11 +55,11 @@ export function buildPublicSamples(ids: SampleIds): Samples {
     'POST /payments/callback': { body: { paymentId: ids.pendingPaymentId, status: 'approved' } },
 
     'POST /office/session': {
-      body: { loginId: staff.loginId, password, code: generateCode(staff.totpKey) },
+      body: { loginId: staff.loginId, password, code: generateTotpCode(staff.totpKey) },
     },
     'POST /office/setup/start': { body: { setupToken } },
     'POST /office/setup/complete': {
-      body: { setupToken, newPassword: NEW_PASSWORD, code: generateCode(staffSetup.totpKey) },
+      body: { setupToken, newPassword: NEW_PASSWORD, code: generateTotpCode(staffSetup.totpKey) },
     },
   };
 }
