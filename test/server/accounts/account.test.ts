@@ -57,6 +57,33 @@ test('changing the phone number needs the password', async ({ server }) => {
   await expect(change).rejects.toMatchObject({ code: 'passwordIncorrect' });
 });
 
+async function createPhoneChanger(server: TestServer) {
+  const { api, password } = await createUser(server);
+  const phoneToken = await verifyPhone(server, 'phoneChange', newPhone);
+  return (typedPassword = password) =>
+    api('PUT /me/phone', { body: { phoneToken, password: typedPassword } });
+}
+
+test('ten wrong passwords block the correct one', async ({ server }) => {
+  const changePhone = await createPhoneChanger(server);
+  for (let attempt = 0; attempt < 10; attempt++) {
+    await expect(changePhone('incorrect')).rejects.toMatchObject({ code: 'passwordIncorrect' });
+  }
+
+  await expect(changePhone()).rejects.toMatchObject({ code: 'rateLimited' });
+});
+
+test('a website outage does not count as a wrong password', async ({ server }) => {
+  const changePhone = await createPhoneChanger(server);
+  server.standIns.authService.faultMode = 'failing';
+  for (let attempt = 0; attempt < 10; attempt++) {
+    await expect(changePhone()).rejects.toMatchObject({ code: 'serviceUnavailable' });
+  }
+  server.standIns.authService.faultMode = 'working';
+
+  await expect(changePhone()).resolves.toBeDefined();
+});
+
 test("a verified phone number is not overwritten by the website's", async ({ server }) => {
   const user = await createUser(server);
   const phoneToken = await verifyPhone(server, 'phoneChange', newPhone);

@@ -71,3 +71,29 @@ test('a website account is sent to the website to reset', async ({ server }) => 
     code: 'passwordManagedByWebsite',
   });
 });
+
+async function createResetSender(server: TestServer) {
+  const phoneToken = await verifyPhone(server, 'recovery');
+  return (loginId: string, newPassword = NEW_PASSWORD) =>
+    server.api('POST /auth/recovery/password', { body: { phoneToken, loginId, newPassword } });
+}
+
+test('ten wrong IDs block resets for the phone, even with a new code', async ({ server }) => {
+  const user = await createAppUser(server);
+  const sendReset = await createResetSender(server);
+  for (let attempt = 0; attempt < 10; attempt++) {
+    await expect(sendReset(`guess${attempt}`)).rejects.toMatchObject({ code: 'notFound' });
+  }
+
+  await expect(resetPassword(server, user.loginId)).rejects.toMatchObject({ code: 'rateLimited' });
+});
+
+test('refused new passwords do not block a reset', async ({ server }) => {
+  const { loginId } = await createAppUser(server);
+  const sendReset = await createResetSender(server);
+  for (let attempt = 0; attempt < 10; attempt++) {
+    await expect(sendReset(loginId, 'password')).rejects.toMatchObject({ field: 'newPassword' });
+  }
+
+  await expect(sendReset(loginId)).resolves.toHaveProperty('token');
+});

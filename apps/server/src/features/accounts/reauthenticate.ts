@@ -20,8 +20,11 @@ async function isPasswordCorrect({ services, db, userId, body }: PasswordContext
 export async function reauthenticateUser(context: PasswordContext): Promise<void> {
   const limits = getPasswordFailureLimits(context.userId);
   await consumeRateLimits(context.db, limits, context.now);
-  if (!(await isPasswordCorrect(context))) {
-    throw new RequestError('passwordIncorrect', { field: 'password' });
-  }
+  const isCorrect = await isPasswordCorrect(context).catch(async (error: unknown) => {
+    // An outage is not a failed attempt.
+    await releaseRateLimits(context.db, limits);
+    throw error;
+  });
+  if (!isCorrect) throw new RequestError('passwordIncorrect', { field: 'password' });
   await releaseRateLimits(context.db, limits);
 }

@@ -1,7 +1,7 @@
 import { normalizeLoginId } from '@city-gas/rules/accounts';
 import { normalizeName } from '@city-gas/rules/identifiers';
 import type { Database } from '../../db/connection.ts';
-import { consumeRateLimits } from '../../http/rate-limit.ts';
+import { consumeRateLimits, releaseRateLimits } from '../../http/rate-limit.ts';
 import { RequestError } from '../../http/request-error.ts';
 import type { RouteContext } from '../../http/route-context.ts';
 import { getAccountLookupLimits } from './limits.ts';
@@ -31,13 +31,20 @@ export async function findAccounts(context: RouteContext<'POST /auth/recovery/ac
     .map(({ source, loginId }) => ({ source, loginId }));
 }
 
+/** A wrong ID counts as a lookup, so that the next holder of a phone number cannot guess freely. */
 export async function preparePasswordReset(context: ResetContext) {
+  const { db, now } = context;
   const { loginId, newPassword } = context.body;
-  const users = await listUsersByPhone(context.db, await getVerifiedPhone(context, 'recovery'));
+  const phone = await getVerifiedPhone(context, 'recovery');
+  const limits = getAccountLookupLimits(phone);
+  await consumeRateLimits(db, limits, now);
+  const users = await listUsersByPhone(db, phone);
   const matches = users.filter(
     (user) => normalizeLoginId(user.loginId) === normalizeLoginId(loginId),
   );
   if (matches.length === 0) throw new RequestError('notFound');
+  await releaseRateLimits(db, limits);
+
   const appUser = matches.find((user) => user.source === 'app');
   if (!appUser) throw new RequestError('passwordManagedByWebsite');
   assertUncommonPassword(newPassword, loginId, 'newPassword');
