@@ -84,6 +84,11 @@ export function getNextLateCheck(createdAt: Date, now: Date): Date | null {
   return addMinutes(now, Math.max(ageMinutes / 4, MIN_LATE_CHECK_DELAY_MINUTES));
 }
 
+/** Returns what the gateway still holds of a charge. */
+export function getChargeBalanceKrw(charge: { amountKrw: number; refundedKrw: number }): number {
+  return charge.amountKrw - charge.refundedKrw;
+}
+
 interface PaymentShare {
   billId: string;
   /** The part of the payment that the customer chose for this bill. */

@@ -10,14 +10,35 @@ import {
 import { test } from '../../support/server-test.ts';
 import type { TestServer } from '../../support/test-server.ts';
 
-/** A pending payment of 38,120 won whose bill has since received 10,000 won at a bank. */
-async function createExcessPayment(server: TestServer) {
+/** A pending payment of 38,120 won, with its session at the gateway. */
+async function createGatewayPayment(server: TestServer) {
   const household = await createPendingPayment(server);
-  await postBankReceipt(server, household.bill, 10_000);
   const gateway = server.standIns.paymentGateway;
   const session = gateway.sessions.get(household.payment.id);
   assert(session);
-  return { ...household, gateway, session };
+  const refundFromDashboard = (amountKrw: number) =>
+    gateway.refundPayment({
+      ...session.transaction,
+      amountKrw,
+      refundId: 'dashboard',
+      reason: 'Manual',
+    });
+  return { ...household, gateway, session, refundFromDashboard };
+}
+
+/** A pending payment of 38,120 won whose bill has since received 10,000 won at a bank. */
+async function createExcessPayment(server: TestServer) {
+  const household = await createGatewayPayment(server);
+  await postBankReceipt(server, household.bill, 10_000);
+  return household;
+}
+
+/** An unsettled charge of 38,120 won, of which `cancelledKrw` has been cancelled at the gateway. */
+async function createCancelledCharge(server: TestServer, cancelledKrw: number) {
+  const household = await createGatewayPayment(server);
+  household.gateway.decidePayment(household.payment.id, 'approve');
+  await household.refundFromDashboard(cancelledKrw);
+  return household;
 }
 
 test('a late approval pays what is still owed and refunds the rest', async ({ server }) => {
@@ -82,20 +103,13 @@ test('a refund that the gateway refuses becomes credit', async ({ server }) => {
 });
 
 test('a refund that is refused because it was made already adds no credit', async ({ server }) => {
-  const { payment, gateway, session, fetchBill, fetchPayment } = await createExcessPayment(server);
-  gateway.decidePayment(payment.id, 'approve');
-  await gateway.refundPayment({
-    ...session.transaction,
-    amountKrw: 10_000,
-    refundId: 'dashboard',
-    reason: 'Manual',
-  });
-  vi.spyOn(gateway, 'refundPayment').mockResolvedValue({
-    status: 'refused',
-    reason: 'ALREADY_CANCELED',
+  const { payment, gateway, refundFromDashboard, fetchBill } = await createExcessPayment(server);
+  vi.spyOn(gateway, 'refundPayment').mockImplementationOnce(async () => {
+    await refundFromDashboard(10_000);
+    return { status: 'refused', reason: 'ALREADY_CANCELED' };
   });
 
-  await fetchPayment();
+  await decideAtGateway(server, payment, 'approve');
 
   expect(await fetchBill()).toMatchObject({ status: 'paid', creditKrw: 0 });
 });
@@ -108,4 +122,34 @@ test('a charge of the wrong amount pays nothing and is refunded', async ({ serve
 
   expect(await fetchBill()).toMatchObject({ owedKrw: 28_120 });
   expect(session.result).toMatchObject({ refundedKrw: 100 });
+});
+
+test.for([38_120, 10_000])(
+  'a charge of which %i won was cancelled before settlement pays nothing',
+  async (cancelledKrw, { server }) => {
+    const { session, fetchBill, fetchPayment } = await createCancelledCharge(server, cancelledKrw);
+
+    expect(await fetchPayment()).toMatchObject({ status: 'failed' });
+    expect(await fetchBill()).toMatchObject({ status: 'unpaid', owedKrw: 38_120 });
+    expect(session.result).toMatchObject({ refundedKrw: 38_120 });
+  },
+);
+
+test('a charge that was cancelled before settlement is reported once', async ({ server }) => {
+  await createCancelledCharge(server, 38_120);
+
+  await runWorkAfter(server, 24 * 60);
+
+  expect(await listOpenIncidents(server)).toMatchObject([
+    { kind: 'amountMismatch', expectedKrw: 38_120, gatewayKrw: 0 },
+  ]);
+});
+
+test('an earlier cancellation is not mistaken for the refund of the balance', async ({
+  server,
+}) => {
+  const { gateway, fetchPayment } = await createCancelledCharge(server, 30_000);
+  vi.spyOn(gateway, 'refundPayment').mockResolvedValue({ status: 'refused', reason: 'EXPIRED' });
+
+  expect((await fetchPayment()).refund).toEqual({ amountKrw: 8120, state: 'credited' });
 });

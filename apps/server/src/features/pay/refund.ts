@@ -1,8 +1,9 @@
+import { getChargeBalanceKrw } from '@city-gas/rules/pay';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../db/connection.ts';
 import type { DB } from '../../db/schema.ts';
 import type { OperationContext } from '../../http/route-context.ts';
-import type { GatewayTransaction, PaymentGateway } from '../../ports/payment-gateway.ts';
+import type { GatewayTransaction } from '../../ports/payment-gateway.ts';
 import type { Services } from '../../services.ts';
 import { postLedgerEntries } from '../ledger/post-entries.ts';
 import { enqueueMessage } from '../outbox/enqueue.ts';
@@ -34,11 +35,22 @@ function selectPendingRefund(db: Database, paymentId: string) {
     .where('state', '=', 'pending');
 }
 
+/** Returns the part of the charge that paid bills, which is its balance once `refund` is made. */
+async function getAllocatedKrw(db: Database, refund: Refund): Promise<number> {
+  const payment = await db
+    .selectFrom('payments')
+    .select(['status', 'amountKrw'])
+    .where('id', '=', refund.paymentId)
+    .executeTakeFirstOrThrow();
+  return payment.status === 'approved' ? payment.amountKrw - refund.amountKrw : 0;
+}
+
 async function requestRefund(
-  gateway: PaymentGateway,
-  { id, paymentId, gatewayTxId, amountKrw }: Refund,
+  { db, paymentGateway }: Services,
+  refund: Refund,
 ): Promise<RefundOutcome> {
-  const { status } = await gateway.refundPayment({
+  const { id, paymentId, gatewayTxId, amountKrw } = refund;
+  const { status } = await paymentGateway.refundPayment({
     refundId: id,
     paymentId,
     gatewayTxId,
@@ -47,8 +59,10 @@ async function requestRefund(
   });
   if (status === 'refunded') return status;
   // The gateway also refuses when the money has been returned already, such as from its dashboard.
-  const charge = await gateway.getResult(paymentId);
-  return charge.status === 'approved' && charge.refundedKrw >= amountKrw ? 'refunded' : 'refused';
+  const charge = await paymentGateway.getResult(paymentId);
+  if (charge.status !== 'approved') return 'refused';
+  const allocatedKrw = await getAllocatedKrw(db, refund);
+  return getChargeBalanceKrw(charge) <= allocatedKrw ? 'refunded' : 'refused';
 }
 
 async function completeRefund(
@@ -98,18 +112,14 @@ async function convertToCredit(
 }
 
 /** Sends the payment's pending refund, if it has one. Returns false if the refund stays pending. */
-export async function sendPendingRefund(
-  { db, clock, log, paymentGateway }: Services,
-  paymentId: string,
-): Promise<boolean> {
+export async function sendPendingRefund(services: Services, paymentId: string): Promise<boolean> {
+  const { db, clock, log } = services;
   const refund = await selectPendingRefund(db, paymentId).executeTakeFirst();
   if (!refund) return true;
-  const outcome = await requestRefund(paymentGateway, refund).catch(
-    (error: unknown): RefundOutcome => {
-      log.warn({ err: error, paymentId }, 'Refund request failed');
-      return 'unknown';
-    },
-  );
+  const outcome = await requestRefund(services, refund).catch((error: unknown): RefundOutcome => {
+    log.warn({ err: error, paymentId }, 'Refund request failed');
+    return 'unknown';
+  });
 
   await db.transaction().execute(async (transaction) => {
     const lockedRefund = await selectPendingRefund(transaction, paymentId)

@@ -85,7 +85,8 @@ async function recordCheck(
   const { result } = check;
   switch (result.status) {
     case 'approved':
-      return result.amountKrw === payment.amountKrw
+      // This server refunds only recorded charges, so any refund here was made at the gateway.
+      return result.amountKrw === payment.amountKrw && result.refundedKrw === 0
         ? approvePayment(transaction, result, now)
         : rejectCharge(transaction, payment, result, now);
     case 'refused':

@@ -1,6 +1,6 @@
 import { getOwedKrw } from '@city-gas/rules/bills';
 import { getSeoulDate } from '@city-gas/rules/calendar';
-import { allocatePayment } from '@city-gas/rules/pay';
+import { allocatePayment, getChargeBalanceKrw } from '@city-gas/rules/pay';
 import { type Selectable, sql, type Updateable } from 'kysely';
 import type { Database } from '../../db/connection.ts';
 import type { DB } from '../../db/schema.ts';
@@ -80,21 +80,25 @@ export async function approvePayment(
   });
 }
 
-/** Handles a charge whose amount is not the payment's: it pays no bill and is refunded in full. */
+/**
+ * Handles a charge whose amount is not the payment's, or that was wholly or partly cancelled at the
+ * gateway. It pays no bill, and its balance is refunded.
+ */
 export async function rejectCharge(
   transaction: Database,
   payment: PaymentRecord,
   charge: GatewayCharge,
   now: Date,
 ): Promise<void> {
-  await scheduleRefund(transaction, charge, now);
+  const balanceKrw = getChargeBalanceKrw(charge);
+  if (balanceKrw > 0) await scheduleRefund(transaction, { ...charge, amountKrw: balanceKrw }, now);
   await openIncident(
     transaction,
     {
       kind: 'amountMismatch',
       orderId: payment.id,
       expectedKrw: payment.amountKrw,
-      gatewayKrw: charge.amountKrw,
+      gatewayKrw: balanceKrw,
     },
     now,
   );
