@@ -1,9 +1,20 @@
 import { getEarliestSchedulableDueDate } from '@city-gas/rules/auto-debit';
+import { addMinutes } from '@city-gas/rules/calendar';
 import { chooseBilledContract } from '@city-gas/rules/contracts';
 import type { ImportRow } from '@city-gas/rules/import-columns';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/connection.ts';
-import { buildTextArray, hasChanges, type Importer, refuseRow } from './importer.ts';
+import { blockMandateChanges, buildSchedulableCondition } from '../../auto-debit/schedule.ts';
+import {
+  buildTextArray,
+  hasChanges,
+  type ImportContext,
+  type Importer,
+  refuseRow,
+} from './importer.ts';
+
+/** A mandate's `updated_at` is the start of its request, which precedes the commit by less than this. */
+const MANDATE_COMMIT_MARGIN_MINUTES = 10;
 
 /** Omits the columns that identify the bill or its contract. */
 function listCorrectableColumns(columnNames: string[]): string[] {
@@ -38,6 +49,27 @@ async function loadBillsById(db: Database, rows: ImportRow<'bills'>[], columnNam
     .where('bills.id', '=', sql<string>`any(${buildTextArray(rows.map((row) => row.id))})`)
     .execute();
   return new Map(bills.map((bill) => [bill.id, bill]));
+}
+
+// The next two statements assign the condition. As a filter, it would let PostgreSQL read every new
+// bill through the index on `due_date`.
+
+/** A correction releases no bill, because the bank may have the debit order already. */
+async function scheduleCorrectedBills({ db, today }: ImportContext): Promise<void> {
+  await sql`
+    update bills set is_debit_scheduled = ${buildSchedulableCondition(today)}
+    from staged_rows join auto_debits using (contract_id)
+    where staged_rows.id = bills.id and auto_debits.state = 'active'
+      and not bills.is_debit_scheduled`.execute(db);
+}
+
+/** A mandate that changed during the import could not schedule or release its uncommitted bills. */
+async function applyMandateChanges({ db, now, today }: ImportContext): Promise<void> {
+  const changedSince = addMinutes(now, -MANDATE_COMMIT_MARGIN_MINUTES);
+  await sql`
+    update bills set is_debit_scheduled = ${buildSchedulableCondition(today)}
+    where contract_id in (select contract_id from auto_debits where updated_at >= ${changedSince})
+      and issued_at = ${now}`.execute(db);
 }
 
 export const billImporter: Importer<'bills'> = {
@@ -91,10 +123,12 @@ export const billImporter: Importer<'bills'> = {
     };
   },
 
-  async applyStagedRows({ db, now }, columnNames) {
+  async applyStagedRows(context, columnNames) {
+    const { db, now } = context;
     const assignments = listCorrectableColumns(columnNames).map(
       (name) => sql`${sql.ref(name)} = staged_rows.${sql.ref(name)}`,
     );
+    await blockMandateChanges(db);
     // Locks in ID order, as payments do, so that the two cannot deadlock.
     await sql`
       insert into bill_revisions (bill_id, period, usage_m3, amount_krw, due_date, replaced_at)
@@ -105,11 +139,7 @@ export const billImporter: Importer<'bills'> = {
     await sql`
       update bills set ${sql.join(assignments)}
       from staged_rows where staged_rows.id = bills.id`.execute(db);
-    // Cancelling a mandate while this import ran could not release the bills that it had not committed.
-    await sql`
-      update bills set is_debit_scheduled = false
-      from auto_debits
-      where auto_debits.state = 'cancelled' and auto_debits.updated_at >= ${now}
-        and bills.contract_id = auto_debits.contract_id and bills.issued_at = ${now}`.execute(db);
+    await scheduleCorrectedBills(context);
+    await applyMandateChanges(context);
   },
 };
