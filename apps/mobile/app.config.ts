@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { lightColors } from '@city-gas/palette';
 import { parsePhone } from '@city-gas/rules/identifiers';
 import type { Language } from '@city-gas/rules/languages';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
@@ -8,7 +9,7 @@ import { blockedPermissions, usageDescriptions } from './config/permissions.ts';
 // Relative to the project root, which is apps/mobile or dev/mobile.
 const ASSETS = '../../assets';
 const BASE_PATH = '/app';
-const FACEPLATE_COLOR = '#22262B';
+const FACEPLATE_COLOR = lightColors.faceplate;
 
 const plugins: ExpoConfig['plugins'] = [
   ['expo-router', { sitemap: false, asyncRoutes: { web: true } }],

@@ -1,3 +1,4 @@
+import { lightColors } from '@city-gas/palette';
 import { selectFont } from './fonts.ts';
 import type { Paper, PaperField, PaperRow, PaperTable } from './paper.ts';
 
@@ -15,15 +16,8 @@ const FIELD_LABEL_WIDTH = 96;
 const ROW_PADDING = 5;
 const SECTION_GAP = 14;
 
-const colors = {
-  text: '#1A1D21',
-  muted: '#484E56',
-  rule: '#D5D8D4',
-  surface: '#F3F4F2',
-  faceplate: '#22262B',
-  onFaceplate: '#FFFFFF',
-  accent: '#FFC72C',
-};
+// A paper's rules are thinner than a screen's, so they are darker.
+const colors = { ...lightColors, rule: '#D5D8D4' };
 
 interface Cell {
   text: string;
@@ -79,7 +73,7 @@ function drawHeadline(document: Document, { label, amount, remarks }: Paper['hea
   const top = HEADER_HEIGHT + 28;
   const inset = { left: 18, width: CONTENT_WIDTH - 36 };
   document.roundedRect(MARGIN, top, CONTENT_WIDTH, HEADLINE_HEIGHT, 6).fill(colors.surface);
-  drawCell(document, { ...inset, text: label, color: colors.muted }, top + 14);
+  drawCell(document, { ...inset, text: label, color: colors.textMuted }, top + 14);
   drawCell(document, { ...inset, text: amount, size: 26, isBold: true }, top + 31);
   const remarksCell: Cell = { ...inset, text: remarks.join('\n'), size: 12, align: 'right' };
   const remarksHeight = document.heightOfString(
@@ -114,7 +108,7 @@ function drawFieldRow(document: Document, fields: PaperField[]): void {
   const cells = fields.flatMap(({ label, value }, index): Cell[] => {
     const left = index * columnWidth;
     return [
-      { text: label, left, width: FIELD_LABEL_WIDTH, color: colors.muted },
+      { text: label, left, width: FIELD_LABEL_WIDTH, color: colors.textMuted },
       {
         text: value ?? '',
         left: left + FIELD_LABEL_WIDTH,
@@ -128,7 +122,7 @@ function drawFieldRow(document: Document, fields: PaperField[]): void {
 function drawTable(document: Document, { title, rows, total }: PaperTable): void {
   const createCells = ({ label, detail = '', amount }: PaperRow, isBold = false): Cell[] => [
     { text: label, width: 128, isBold },
-    { text: detail, left: 132, width: 270, color: colors.muted },
+    { text: detail, left: 132, width: 270, color: colors.textMuted },
     { text: amount, left: 404, align: 'right', isBold },
   ];
   drawSectionTitle(document, title);
@@ -144,13 +138,13 @@ function drawAttestation(
   document.y += SECTION_GAP;
   reserveHeight(document, 80);
   drawRow(document, [{ text: attestation, size: 13, align: 'center' }]);
-  drawRow(document, [{ text: issueDate, color: colors.muted, align: 'center' }]);
+  drawRow(document, [{ text: issueDate, color: colors.textMuted, align: 'center' }]);
   drawRow(document, [{ text: supplierName, size: 16, isBold: true, align: 'center' }]);
 }
 
 function drawFooters(document: Document, footer: string): void {
   const pageCount = document.bufferedPageRange().count;
-  const style = { size: 9, color: colors.muted };
+  const style = { size: 9, color: colors.textMuted };
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     document.switchToPage(pageIndex);
     drawCell(document, { ...style, text: footer, width: CONTENT_WIDTH - 40 }, FOOTER_TOP);
