@@ -12,7 +12,6 @@ import { holidaysFeature } from './features/holidays/feature.ts';
 import { homeFeature } from './features/home/feature.ts';
 import { importsFeature } from './features/imports/feature.ts';
 import { insightsFeature } from './features/insights/feature.ts';
-import { ledgerFeature } from './features/ledger/feature.ts';
 import { linksFeature } from './features/links/feature.ts';
 import { movingFeature } from './features/moving/feature.ts';
 import { noticesFeature } from './features/notices/feature.ts';
@@ -43,7 +42,6 @@ export const features: Feature[] = [
   homeFeature,
   importsFeature,
   insightsFeature,
-  ledgerFeature,
   linksFeature,
   movingFeature,
   noticesFeature,

@@ -24,6 +24,14 @@ export function getCreditKrw(bill: BillBalance): number {
   return Math.max(bill.paidKrw - bill.amountKrw, 0);
 }
 
+/** Credit on one bill does not reduce what another is owed. */
+export function sumBalances(bills: BillBalance[]): { owedKrw: number; creditKrw: number } {
+  return {
+    owedKrw: bills.reduce((total, bill) => total + getOwedKrw(bill), 0),
+    creditKrw: bills.reduce((total, bill) => total + getCreditKrw(bill), 0),
+  };
+}
+
 /**
  * Returns the latest due date that is overdue on `today`. A due date moves past weekends and
  * holidays, so this is the last business day before `today`.

@@ -18,6 +18,9 @@ export const requestKindNames: Record<RequestKind, Localized> = {
 export const requestStates = ['received', 'inReview', 'done', 'rejected'] as const;
 export type RequestState = (typeof requestStates)[number];
 
+/** The states of a request that staff have not decided. */
+export const openRequestStates: readonly RequestState[] = ['received', 'inReview'];
+
 export const requestStateNames: Record<RequestState, Localized> = {
   received: { ko: '접수', en: 'Received' },
   inReview: { ko: '검토 중', en: 'In review' },
@@ -37,7 +40,7 @@ export const instalmentCounts = [2, 3, 4, 5, 6] as const;
 export const instalmentPaymentDays = [5, 15, 25] as const;
 
 export function isRequestOpen(state: RequestState): boolean {
-  return requestTransitions[state].length > 0;
+  return openRequestStates.includes(state);
 }
 
 /** A customer is always told why a request was rejected. */

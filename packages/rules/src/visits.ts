@@ -91,6 +91,10 @@ export function isVisitOpen(state: VisitState): boolean {
   return openVisitStates.includes(state);
 }
 
+export function isHandoverReadingRequired(type: VisitType): boolean {
+  return type === 'moveIn' || type === 'moveOut';
+}
+
 /** `openTypes` holds the type of each upcoming visit that the account has booked. */
 export function checkBookingLimits(
   openTypes: VisitType[],

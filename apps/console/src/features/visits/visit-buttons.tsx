@@ -1,6 +1,7 @@
 import type { OfficeVisit } from '@city-gas/contract/features/visits';
 import {
   formatVisitTime,
+  isHandoverReadingRequired,
   isVisitOpen,
   MAX_HANDOVER_READING,
   visitSlotNames,
@@ -26,7 +27,7 @@ import { messages } from './messages.ts';
 
 function CompletionInputs({ type }: { type: VisitType }) {
   const t = useMessages(messages);
-  if (type !== 'moveIn' && type !== 'moveOut') return null;
+  if (!isHandoverReadingRequired(type)) return null;
   return (
     <>
       <NumberInput

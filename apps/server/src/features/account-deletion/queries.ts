@@ -1,5 +1,7 @@
 import type { DeletionFacts } from '@city-gas/contract/features/account-deletion';
 import { liveAutoDebitStates } from '@city-gas/rules/auto-debit';
+import { openRequestStates } from '@city-gas/rules/requests';
+import { openVisitStates } from '@city-gas/rules/visits';
 import type { OperationContext } from '../../http/route-context.ts';
 
 export function getDeletionFacts({
@@ -20,7 +22,7 @@ export function getDeletionFacts({
         .selectFrom('visits')
         .select(count)
         .where('userId', '=', userId)
-        .where('state', 'not in', ['done', 'cancelled'])
+        .where('state', 'in', openVisitStates)
         .where('date', '>=', today)
         .as('upcomingVisitCount'),
       db
@@ -33,7 +35,7 @@ export function getDeletionFacts({
         .selectFrom('requests')
         .select(count)
         .where('userId', '=', userId)
-        .where('state', 'in', ['received', 'inReview'])
+        .where('state', 'in', openRequestStates)
         .as('openRequestCount'),
     ])
     .$castTo<DeletionFacts>()

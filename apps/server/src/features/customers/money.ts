@@ -1,5 +1,5 @@
 import type { CustomerMoney } from '@city-gas/contract/features/customers';
-import { getBillStatus, getCreditKrw, getOwedKrw } from '@city-gas/rules/bills';
+import { getBillStatus, getOwedKrw, sumBalances } from '@city-gas/rules/bills';
 import type { Database } from '../../db/connection.ts';
 import type { OperationContext } from '../../http/route-context.ts';
 import { loadOverdueCutoff } from '../bills/overdue-cutoff.ts';
@@ -81,8 +81,7 @@ export async function getMoney(
     .executeTakeFirst();
 
   return {
-    owedKrw: bills.reduce((total, bill) => total + getOwedKrw(bill), 0),
-    creditKrw: bills.reduce((total, bill) => total + getCreditKrw(bill), 0),
+    ...sumBalances(bills),
     autoDebitState: latestMandate?.state ?? null,
     bills: bills.map((bill) => ({
       ...bill,

@@ -1,4 +1,4 @@
-import { type BillBalance, getCreditKrw } from '@city-gas/rules/bills';
+import { getCreditKrw, sumBalances } from '@city-gas/rules/bills';
 import type { Database } from '../../db/connection.ts';
 import { RequestError } from '../../http/request-error.ts';
 import { lockBills } from './lock-bills.ts';
@@ -13,12 +13,8 @@ function listUnsettledBills(db: Database, contractId: number) {
     .execute();
 }
 
-function sumCreditKrw(bills: BillBalance[]): number {
-  return bills.reduce((total, bill) => total + getCreditKrw(bill), 0);
-}
-
 export async function getContractCreditKrw(db: Database, contractId: number): Promise<number> {
-  return sumCreditKrw(await listUnsettledBills(db, contractId));
+  return sumBalances(await listUnsettledBills(db, contractId)).creditKrw;
 }
 
 export interface CreditPayout {
@@ -36,7 +32,7 @@ export async function payOutCredit(transaction: Database, payout: CreditPayout):
     transaction,
     unsettledBills.map((bill) => bill.id),
   );
-  const creditKrw = sumCreditKrw(bills);
+  const { creditKrw } = sumBalances(bills);
   if (payout.amountKrw > creditKrw) {
     throw new RequestError('creditExceeded', { field: 'amountKrw', values: { creditKrw } });
   }

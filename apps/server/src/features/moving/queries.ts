@@ -1,6 +1,6 @@
 import type { Move } from '@city-gas/contract/features/moving';
 import { liveAutoDebitStates } from '@city-gas/rules/auto-debit';
-import { getOwedKrw } from '@city-gas/rules/bills';
+import { sumBalances } from '@city-gas/rules/bills';
 import { isFinalBill, listMoveSteps } from '@city-gas/rules/moving';
 import type { Database } from '../../db/connection.ts';
 import { type CustomerContext, getVisit } from '../visits/queries.ts';
@@ -46,7 +46,7 @@ export async function loadMove(context: CustomerContext, row: MoveRow): Promise<
     .select(['period', 'usageEndsOn', 'issuedAt', 'amountKrw', 'paidKrw'])
     .where('contractId', '=', row.contractId)
     .execute();
-  const owedKrw = bills.reduce((total, bill) => total + getOwedKrw(bill), 0);
+  const { owedKrw } = sumBalances(bills);
 
   const steps = listMoveSteps({
     moveOutState: moveOut.state,

@@ -16,15 +16,13 @@ export const paymentRefundedMessage: MessageDefinition = {
   async loadVariables({ db }, paymentIds) {
     const refunds = await db
       .selectFrom('paymentRefunds')
-      .innerJoin('payments', 'payments.id', 'paymentRefunds.paymentId')
-      .innerJoin('contracts', 'contracts.id', 'payments.contractId')
-      .select(['payments.id', 'contracts.customerNo', 'paymentRefunds.amountKrw'])
-      .where('payments.id', 'in', paymentIds)
+      .select(['paymentId', 'amountKrw'])
+      .where('paymentId', 'in', paymentIds)
       .execute();
     return new Map<string, GetVariables>(
-      refunds.map(({ id, customerNo, amountKrw }) => [
-        id,
-        (language) => ({ customerNo, amount: formatWon(amountKrw, language) }),
+      refunds.map(({ paymentId, amountKrw }) => [
+        paymentId,
+        (language) => ({ amount: formatWon(amountKrw, language) }),
       ]),
     );
   },

@@ -1,6 +1,6 @@
 import type { OfficeRequest, OfficeRequestDetail } from '@city-gas/contract/features/requests';
 import type { BankCode } from '@city-gas/rules/banks';
-import { getOwedKrw } from '@city-gas/rules/bills';
+import { sumBalances } from '@city-gas/rules/bills';
 import type { InferResult } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../db/connection.ts';
@@ -35,7 +35,11 @@ export function selectRequests(db: Database) {
 export type RequestRow = InferResult<ReturnType<typeof selectRequests>>[number];
 
 export function serializeRequest(row: RequestRow): OfficeRequest {
-  return { ...row, createdAt: row.createdAt.toISOString(), updatedAt: row.updatedAt.toISOString() };
+  return {
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
+  };
 }
 
 /** Another user's request is reported as missing, even within one household. */
@@ -61,7 +65,7 @@ export async function getContractOwedKrw(db: Database, contractId: number): Prom
     .select(['amountKrw', 'paidKrw'])
     .where('contractId', '=', contractId)
     .execute();
-  return bills.reduce((total, bill) => total + getOwedKrw(bill), 0);
+  return sumBalances(bills).owedKrw;
 }
 
 export async function getOfficeRequestDetail(

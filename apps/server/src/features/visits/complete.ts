@@ -1,5 +1,5 @@
 import type { VisitDecision } from '@city-gas/contract/features/visits';
-import { getNextInspectionDate } from '@city-gas/rules/visits';
+import { getNextInspectionDate, isHandoverReadingRequired } from '@city-gas/rules/visits';
 import { checkVisitCompletable } from '@city-gas/rules/visits-schedule';
 import { enforceVerdict, RequestError } from '../../http/request-error.ts';
 import type { OperationContext } from '../../http/route-context.ts';
@@ -62,8 +62,9 @@ export async function completeVisit(
   const { contractId } = visit;
   if (contractId === null) return completeMoveIn(context, visit, completion);
 
-  const handoverReading =
-    visit.type === 'moveOut' ? requireField(completion, 'handoverReading') : null;
+  const handoverReading = isHandoverReadingRequired(visit.type)
+    ? requireField(completion, 'handoverReading')
+    : null;
   await updateVisit(db, visit, { state: 'done', handoverReading });
   if (visit.type === 'moveOut') {
     await endContract(db, contractId, visit.date);
