@@ -54,6 +54,7 @@ export const yearInput = z.coerce.number<number>().int().min(1900).max(2099);
 export const instant = z.iso.datetime({ offset: true });
 export const region = z.enum(regions);
 export const language = z.enum(languages);
+export const contractId = z.string().describe('Tells apart the tenants of one customer number');
 export const amountKrw = z.int32().nonnegative();
 /** Incremented by every change to an item. See `checkDecision` in the rules package. */
 export const version = z.int32().positive();

@@ -24,8 +24,8 @@ export function SecondaryText({ children }: { children: ReactNode }) {
 interface CustomerLinkProps {
   customerNo: string;
   name?: string | null;
-  /** Opens this contract of the number instead of its current one. */
-  contractId?: string;
+  /** The contract to open. `null` opens the number's current one, which may be a later tenant's. */
+  contractId: string | null;
 }
 
 export function CustomerLink({ customerNo, name, contractId }: CustomerLinkProps) {

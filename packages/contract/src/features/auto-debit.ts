@@ -7,6 +7,7 @@ import {
   amountKrw,
   applyRule,
   calendarDate,
+  contractId,
   createTextInput,
   customerNoInput,
   householdParams,
@@ -40,7 +41,7 @@ const autoDebit = z.object({
 });
 export type AutoDebit = z.infer<typeof autoDebit>;
 
-const officeAutoDebit = autoDebit.extend({ payerName: z.string(), version });
+const officeAutoDebit = autoDebit.extend({ contractId, payerName: z.string(), version });
 export type OfficeAutoDebit = z.infer<typeof officeAutoDebit>;
 
 const officeAutoDebitDetail = officeAutoDebit.extend({
@@ -54,6 +55,7 @@ const officeAutoDebitDetail = officeAutoDebit.extend({
 const billMissingResult = z.object({
   id: z.string(),
   customerNo: z.string(),
+  contractId,
   payerName: z.string(),
   period,
   dueDate: calendarDate,

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { EndpointTable, ErrorTable } from '../endpoint.ts';
 import {
   calendarDate,
+  contractId,
   createOptionalTextInput,
   createTextInput,
   customerNoInput,
@@ -45,6 +46,7 @@ const linkReportState = z.enum(linkReportStates);
 const linkReport = z.object({
   id: z.uuid(),
   customerNo: z.string(),
+  contractId,
   payerName: z.string(),
   reportedName: z.string(),
   reportedPhone: z.string().nullable(),

@@ -12,6 +12,7 @@ import type { EndpointTable, ErrorTable } from '../endpoint.ts';
 import {
   amountKrw,
   calendarDate,
+  contractId,
   createTextInput,
   emptyResponse,
   householdParams,
@@ -69,6 +70,7 @@ const incident = z.object({
     .nullable()
     .describe('Set instead of `orderId` for `reconciliationFailed`'),
   customerNo: z.string().nullable(),
+  contractId: contractId.nullable(),
   receiptNo: z.string().nullable(),
   expectedKrw: amountKrw.nullable(),
   gatewayKrw: amountKrw.nullable(),

@@ -10,6 +10,7 @@ import type { EndpointTable, ErrorTable } from '../endpoint.ts';
 import {
   applyRule,
   calendarDate,
+  contractId,
   customerNoInput,
   householdParams,
   idParams,
@@ -59,6 +60,7 @@ const meterStatus = z.object({
 export type MeterStatus = z.infer<typeof meterStatus>;
 
 const officeReading = reading.extend({
+  contractId,
   payerName: z.string(),
   address: z.string(),
   meterNo: z.string().nullable(),

@@ -13,6 +13,7 @@ import { z } from 'zod';
 import type { EndpointTable, ErrorTable } from '../endpoint.ts';
 import {
   applyRule,
+  contractId,
   createOptionalTextInput,
   createTextInput,
   customerNoInput,
@@ -87,6 +88,7 @@ const serviceRequest = z.object({
 export type ServiceRequest = z.infer<typeof serviceRequest>;
 
 const officeRequest = serviceRequest.extend({
+  contractId,
   payerName: z.string(),
   authorName: z.string().nullable().describe('Null once the account is deleted'),
   authorPhone: z.string().nullable(),

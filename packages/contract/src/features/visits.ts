@@ -11,6 +11,7 @@ import { z } from 'zod';
 import type { EndpointTable, ErrorTable } from '../endpoint.ts';
 import {
   calendarDate,
+  contractId,
   createOptionalTextInput,
   createTextInput,
   customerNoInput,
@@ -60,6 +61,7 @@ const bookableDay = z.object({
 export type BookableDay = z.infer<typeof bookableDay>;
 
 const officeVisit = visitFields.extend({
+  contractId: contractId.nullable(),
   contactName: z.string().nullable(),
   contactPhone: z.string().nullable(),
   isContactLinked: z.boolean(),

@@ -29,7 +29,13 @@ export function MandatePage() {
               details={[
                 {
                   label: t.customerNo,
-                  value: <CustomerLink customerNo={mandate.customerNo} name={mandate.payerName} />,
+                  value: (
+                    <CustomerLink
+                      customerNo={mandate.customerNo}
+                      name={mandate.payerName}
+                      contractId={mandate.contractId}
+                    />
+                  ),
                 },
                 { label: t.bank, value: `${bankNames[mandate.bank][language]} (${mandate.bank})` },
                 { label: t.accountNo, value: mandate.accountNo },

@@ -22,8 +22,8 @@ export function MandatesPage() {
           { label: t.requestedAt, render: ({ requestedAt }) => format.dateTime(requestedAt) },
           {
             label: t.customerNo,
-            render: ({ customerNo, payerName }) => (
-              <CustomerLink customerNo={customerNo} name={payerName} />
+            render: ({ customerNo, payerName, contractId }) => (
+              <CustomerLink customerNo={customerNo} name={payerName} contractId={contractId} />
             ),
           },
           {

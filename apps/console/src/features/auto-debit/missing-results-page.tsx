@@ -43,8 +43,8 @@ export function MissingResultsPage() {
           { label: t.dueDate, render: ({ dueDate }) => format.date(dueDate) },
           {
             label: t.customerNo,
-            render: ({ customerNo, payerName }) => (
-              <CustomerLink customerNo={customerNo} name={payerName} />
+            render: ({ customerNo, payerName, contractId }) => (
+              <CustomerLink customerNo={customerNo} name={payerName} contractId={contractId} />
             ),
           },
           { label: t.period, render: ({ period }) => format.period(period) },

@@ -45,7 +45,11 @@ export function LinkReportsPage() {
           {
             label: t.customerNo,
             render: (report) => (
-              <CustomerLink customerNo={report.customerNo} name={report.payerName} />
+              <CustomerLink
+                customerNo={report.customerNo}
+                name={report.payerName}
+                contractId={report.contractId}
+              />
             ),
           },
           {

@@ -76,7 +76,8 @@ export function IncidentsPage() {
           { label: t.problem, render: (incident) => <ProblemCell incident={incident} /> },
           {
             label: t.customer,
-            render: ({ customerNo }) => customerNo && <CustomerLink customerNo={customerNo} />,
+            render: ({ customerNo, contractId }) =>
+              customerNo && <CustomerLink customerNo={customerNo} contractId={contractId} />,
           },
           {
             label: t.ourAmount,

@@ -15,7 +15,7 @@ export function ReadingPanel({ reading }: { reading: OfficeReading }) {
   const t = useMessages(messages);
   const format = useFormat();
   const colors = useColors();
-  const { customerNo, photoUrl, usageM3 } = reading;
+  const { customerNo, contractId, photoUrl, usageM3 } = reading;
   return (
     <Stack sx={{ gap: 1.5, position: 'sticky', top: 72, minWidth: 0 }}>
       <Stack
@@ -55,7 +55,13 @@ export function ReadingPanel({ reading }: { reading: OfficeReading }) {
           { label: t.submittedAt, value: format.dateTime(reading.submittedAt) },
           {
             label: t.customerNo,
-            value: <CustomerLink customerNo={customerNo} name={reading.address} />,
+            value: (
+              <CustomerLink
+                customerNo={customerNo}
+                name={reading.address}
+                contractId={contractId}
+              />
+            ),
           },
         ]}
       />

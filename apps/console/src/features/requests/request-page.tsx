@@ -35,13 +35,18 @@ function Attachments({ request }: { request: OfficeRequestDetail }) {
 function RequestContent({ request }: { request: OfficeRequestDetail }) {
   const t = useMessages(messages);
   const format = useFormat();
-  const { customerNo, payerName, authorName, authorPhone } = request;
+  const { customerNo, contractId, payerName, authorName, authorPhone } = request;
   return (
     <>
       <DetailPanel
         details={[
           { label: t.state, value: <RequestStateBadge state={request.state} /> },
-          { label: t.customerNo, value: <CustomerLink customerNo={customerNo} name={payerName} /> },
+          {
+            label: t.customerNo,
+            value: (
+              <CustomerLink customerNo={customerNo} name={payerName} contractId={contractId} />
+            ),
+          },
           { label: t.author, value: authorName ?? t.deletedAuthor },
           { label: t.phone, value: authorPhone && <PhoneLink phone={authorPhone} /> },
           { label: t.createdAt, value: format.dateTime(request.createdAt) },

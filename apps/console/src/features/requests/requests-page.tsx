@@ -32,8 +32,8 @@ export function RequestsPage() {
           },
           {
             label: t.customerNo,
-            render: ({ customerNo, payerName }) => (
-              <CustomerLink customerNo={customerNo} name={payerName} />
+            render: ({ customerNo, payerName, contractId }) => (
+              <CustomerLink customerNo={customerNo} name={payerName} contractId={contractId} />
             ),
           },
           { label: t.author, render: ({ authorName }) => authorName ?? t.deletedAuthor },

@@ -73,7 +73,7 @@ function CustomersCell({ customerNos }: AuditEntry) {
       sx={{ flexWrap: 'wrap', columnGap: 1.5, maxWidth: 300, maxHeight: 240, overflow: 'auto' }}
     >
       {visibleNos.map((customerNo) => (
-        <CustomerLink key={customerNo} customerNo={customerNo} />
+        <CustomerLink key={customerNo} customerNo={customerNo} contractId={null} />
       ))}
       {hiddenCount > 0 && (
         <Link component="button" variant="body2" onClick={() => setIsExpanded(true)}>

@@ -52,9 +52,9 @@ export function useVisitColumns(): Record<ColumnName, Column<OfficeVisit>> {
     },
     customer: {
       label: t.customer,
-      render: ({ customerNo, contactName, contactPhone }) => (
+      render: ({ customerNo, contractId, contactName, contactPhone }) => (
         <>
-          {customerNo && <CustomerLink customerNo={customerNo} />}
+          {customerNo && <CustomerLink customerNo={customerNo} contractId={contractId} />}
           <div>
             {contactName} {contactPhone && <PhoneLink phone={contactPhone} />}
           </div>

@@ -13,7 +13,7 @@ export async function decideMandate(
 ): Promise<void> {
   const { db, now, today, params, body } = context;
   const mandate = await selectMandates(db)
-    .select(['contractId', 'endsOn'])
+    .select('endsOn')
     .where('autoDebits.id', '=', params.id)
     .forUpdate('autoDebits')
     .executeTakeFirstOrThrow(createNotFoundError);

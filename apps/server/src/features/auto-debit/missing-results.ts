@@ -19,11 +19,17 @@ export async function listMissingResults(
   const { services, db, query } = context;
   const bills = selectBillsMissingResult(context, await services.holidayCache.getHolidays(db))
     .innerJoin('contracts', 'contracts.id', 'bills.contractId')
-    .select(['bills.id', 'customerNo', 'payerName', 'period', 'dueDate', 'amountKrw', 'paidKrw']);
+    .select(['bills.id', 'period', 'dueDate', 'amountKrw', 'paidKrw'])
+    .select(['contractId', 'customerNo', 'payerName']);
   const page = await fetchPage(
     bills,
     { columns: ['dueDate', 'bills.id'], direction: 'asc' },
     query,
   );
-  return { ...page, items: page.items.map((bill) => ({ ...bill, owedKrw: getOwedKrw(bill) })) };
+  const items = page.items.map((bill) => ({
+    ...bill,
+    contractId: String(bill.contractId),
+    owedKrw: getOwedKrw(bill),
+  }));
+  return { ...page, items };
 }

@@ -8,6 +8,7 @@ export function selectMandates(db: Database) {
     .select([
       'autoDebits.id',
       'autoDebits.version',
+      'contractId',
       'customerNo',
       'payerName',
       'bank',
@@ -21,10 +22,13 @@ export function selectMandates(db: Database) {
     .$narrowType<{ bank: BankCode }>();
 }
 
-export function serializeMandate<Row extends { requestedAt: Date; updatedAt: Date }>({
-  requestedAt,
-  updatedAt,
-  ...row
-}: Row) {
-  return { ...row, requestedAt: requestedAt.toISOString(), updatedAt: updatedAt.toISOString() };
+export function serializeMandate<
+  Row extends { contractId: number; requestedAt: Date; updatedAt: Date },
+>({ contractId, requestedAt, updatedAt, ...row }: Row) {
+  return {
+    ...row,
+    contractId: String(contractId),
+    requestedAt: requestedAt.toISOString(),
+    updatedAt: updatedAt.toISOString(),
+  };
 }

@@ -12,7 +12,7 @@ export function addLinkOfficeRoutes(router: Router): void {
       .innerJoin('users as reported', 'reported.id', 'linkReports.reportedUserId')
       .leftJoin('users as reporter', 'reporter.id', 'linkReports.reporterId')
       .select(['linkReports.id', 'state', 'linkReports.version', 'linkReports.createdAt'])
-      .select(['customerNo', 'payerName'])
+      .select(['contractId', 'customerNo', 'payerName'])
       .select(['reported.name as reportedName', 'reported.phone as reportedPhone'])
       .select(['reporter.name as reporterName', 'reporter.phone as reporterPhone']);
     if (query.state) reports = reports.where('state', '=', query.state);
@@ -22,7 +22,11 @@ export function addLinkOfficeRoutes(router: Router): void {
       query,
     );
     return {
-      items: items.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })),
+      items: items.map((row) => ({
+        ...row,
+        contractId: String(row.contractId),
+        createdAt: row.createdAt.toISOString(),
+      })),
       next,
     };
   });

@@ -13,7 +13,7 @@ function selectIncidents(db: Database) {
     .leftJoin('payments', 'payments.id', 'incidents.paymentId')
     .leftJoin('contracts', 'contracts.id', 'payments.contractId')
     .selectAll('incidents')
-    .select(['contracts.customerNo', 'payments.receiptNo']);
+    .select(['contracts.customerNo', 'payments.contractId', 'payments.receiptNo']);
 }
 
 type IncidentRow = InferResult<ReturnType<typeof selectIncidents>>[number];
@@ -21,6 +21,7 @@ type IncidentRow = InferResult<ReturnType<typeof selectIncidents>>[number];
 function convertIncidentRow(row: IncidentRow): PaymentIncident {
   return {
     ...row,
+    contractId: row.contractId?.toString() ?? null,
     createdAt: row.createdAt.toISOString(),
     resolvedAt: row.resolvedAt?.toISOString() ?? null,
   };

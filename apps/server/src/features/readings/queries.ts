@@ -34,6 +34,7 @@ export function serializeOfficeReading(row: ReadingRow): OfficeReading {
   return {
     ...row,
     ...reading,
+    contractId: String(row.contractId),
     photoUrl: reading.photoUrl && `/office${reading.photoUrl}`,
     decidedAt: row.decidedAt?.toISOString() ?? null,
   };

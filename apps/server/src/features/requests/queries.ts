@@ -37,6 +37,7 @@ export type RequestRow = InferResult<ReturnType<typeof selectRequests>>[number];
 export function serializeRequest(row: RequestRow): OfficeRequest {
   return {
     ...row,
+    contractId: String(row.contractId),
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
   };

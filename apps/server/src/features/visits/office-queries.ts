@@ -39,6 +39,7 @@ function convertOfficeVisit(
 ): OfficeVisit {
   return {
     ...row,
+    contractId: row.contractId?.toString() ?? null,
     technician: getTechnician(row),
     isContactLinked: row.linkId !== null,
     isCompletable: checkVisitCompletable(row.date, today).ok,
