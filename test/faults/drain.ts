@@ -20,6 +20,7 @@ async function hasScheduledWork({ db }: Cluster): Promise<boolean> {
     union all select from payment_refunds where state = 'pending'
     union all select from messages where state = 'pending'
     union all select from message_batches where lane <> 'urgent'
+    union all select from reminder_ranges
     limit 1`.execute(db);
   return rows.length > 0;
 }

@@ -56,9 +56,13 @@ export function addRequestMetrics(app: FastifyInstance): void {
 const databaseGauges = [
   {
     name: 'city_gas_queue_age_seconds',
-    help: 'How long the oldest due message has waited',
+    help: 'How long the oldest due message or range of reminders has waited',
     buildQuery: (now: Date) =>
-      sql`select extract(epoch from ${now} - min(due_at)) as value from message_batches where due_at <= ${now}`,
+      sql`
+      select extract(epoch from ${now} - least(
+        (select min(due_at) from message_batches where due_at <= ${now}),
+        (select min(created_at) from reminder_ranges)
+      )) as value`,
   },
   {
     name: 'city_gas_urgent_queue_age_seconds',

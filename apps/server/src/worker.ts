@@ -6,7 +6,10 @@ import { connectDatabase } from './db/connection.ts';
 import type { MessageLane } from './db/schema.ts';
 import type { Sweep } from './feature.ts';
 import { features } from './features.ts';
+import type { ClaimOptions } from './features/outbox/queue.ts';
 import { sendNextBatches } from './features/outbox/send-batches.ts';
+import { reminders } from './features/reminders/feature.ts';
+import { enqueueNextRange } from './features/reminders/ranges.ts';
 import type { Services } from './services.ts';
 
 const sweeps = features.flatMap((feature) => feature.sweeps ?? []);
@@ -34,14 +37,21 @@ function runSweep(services: Services, sweep: Sweep): Promise<void> {
   return sweep.run({ services, db: services.db, now, today: getSeoulDate(now) });
 }
 
+/**
+ * Returns `false` if the lane had no work. Reminders are enqueued only when no bulk batch is due, so
+ * that a run loads the database at the senders' rate and not all at once.
+ */
+export async function runLaneStep(services: Services, options: ClaimOptions): Promise<boolean> {
+  if (await sendNextBatches(services, definitions, options)) return true;
+  return options.lane === 'bulk' && enqueueNextRange(services, reminders, options.onLocked);
+}
+
 /** Runs every sweep once, then sends every message that is due. */
 export async function runDueWork(services: Services): Promise<void> {
   for (const sweep of sweeps) await runSweep(services, sweep);
   for (const { lane } of lanes) {
-    let hasSent = true;
-    while (hasSent) {
-      hasSent = await sendNextBatches(services, definitions, { lane, onLocked: 'wait' });
-    }
+    let hasMoreWork = true;
+    while (hasMoreWork) hasMoreWork = await runLaneStep(services, { lane, onLocked: 'wait' });
   }
 }
 
@@ -67,7 +77,7 @@ function listLoops(services: Services): Loop[] {
     Array.from({ length: loopCount }, () => ({
       name: `send-${lane}`,
       intervalMs: pollIntervalMs,
-      runStep: () => sendNextBatches(services, definitions, { lane, onLocked: 'skip' }),
+      runStep: () => runLaneStep(services, { lane, onLocked: 'skip' }),
     })),
   );
   // Cron resolves minutes, so every worker runs the five-second sweeps itself.

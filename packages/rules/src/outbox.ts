@@ -15,7 +15,7 @@ export type ChannelStatus = (typeof channelStatuses)[number];
 export type ChannelStatuses = Record<Channel, ChannelStatus | null>;
 
 export const messageStates = ['pending', 'sent', 'failed', 'skipped'] as const;
-export type MessageState = (typeof messageStates)[number];
+type MessageState = (typeof messageStates)[number];
 
 /** An attempt sends what is unsent and polls what is in transit. The last is about a day later. */
 export const MAX_ATTEMPT_COUNT = 28;

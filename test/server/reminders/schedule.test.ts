@@ -1,5 +1,7 @@
 import { expect } from 'vitest';
 import { importAnnouncementSweep } from '../../../apps/server/src/features/reminders/announce-imports.ts';
+import { reminders } from '../../../apps/server/src/features/reminders/feature.ts';
+import { enqueueNextRange } from '../../../apps/server/src/features/reminders/ranges.ts';
 import { createBill, createHousehold, createLink, createUser } from '../../support/factories.ts';
 import { BILL_HEADER, importFile } from '../../support/imports.ts';
 import { listMessageRows, runDueWorkAt } from '../../support/reminders.ts';
@@ -197,6 +199,7 @@ test('an imported bill is announced without waiting for the hourly sweep', async
   const { services, db } = server;
 
   await importAnnouncementSweep.run({ services, db, now: services.clock.now(), today: TODAY });
+  while (await enqueueNextRange(services, reminders, 'wait'));
 
   expect(await listScheduledTypes(server)).toEqual(['billIssued']);
 });

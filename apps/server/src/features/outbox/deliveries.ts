@@ -8,6 +8,7 @@ import {
 } from '@city-gas/rules/outbox';
 import { type MessageType, reminderTypeOfMessage } from '@city-gas/rules/reminders';
 import { sql } from 'kysely';
+import { buildIntegerArray } from '../../db/arrays.ts';
 import type { Database } from '../../db/connection.ts';
 
 const TEXT_ONLY: ChannelPreference = { push: false, messenger: false, sms: true };
@@ -78,11 +79,11 @@ function selectMessages(db: Database, { type, messageIds }: Batch) {
         from notification_preferences
         where user_id = messages.user_id and type = ${reminderTypeOfMessage[type]}
       )`.as('preference'),
-      sql<string[] | null>`(
-        select json_agg(push_token) from devices where user_id = messages.user_id
-      )`.as('pushTokens'),
+      sql<string[]>`array_to_json(array(
+        select push_token from devices where user_id = messages.user_id
+      ))`.as('pushTokens'),
     ])
-    .where(sql<boolean>`messages.id = any(${messageIds})`);
+    .where(sql<boolean>`messages.id = any(${buildIntegerArray(messageIds)})`);
 }
 
 /** Reads each recipient's current phone, devices, language and preference. */
@@ -98,7 +99,7 @@ export async function loadDeliveries(db: Database, batch: Batch): Promise<Delive
       language: row.language,
       customerNo: row.customerNo,
       isUnlinked: row.contractId !== null && row.customerNo === null,
-      addresses: { push: row.pushTokens ?? [], messenger: phones, sms: phones },
+      addresses: { push: row.pushTokens, messenger: phones, sms: phones },
       preference: row.isUrgent ? TEXT_ONLY : (row.preference ?? defaultPreference),
       attemptCount: row.attemptCount + 1,
       statuses: { push: row.push, messenger: row.messenger, sms: row.sms },
@@ -133,7 +134,9 @@ export async function saveDeliveries(
         attemptCount,
         sentAt: state === 'sent' ? sql`coalesce(sent_at, ${now})` : null,
       })
-      .where(sql<boolean>`id = any(${group.map((delivery) => delivery.messageId)})`)
+      .where(
+        sql<boolean>`id = any(${buildIntegerArray(group.map((delivery) => delivery.messageId))})`,
+      )
       .execute();
   }
 }

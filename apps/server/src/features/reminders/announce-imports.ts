@@ -1,7 +1,7 @@
 import { addDays, getSeoulInstant } from '@city-gas/rules/calendar';
 import type { Sweep } from '../../feature.ts';
 import { billDueSoonReminder, billIssuedReminder } from './bill-reminders.ts';
-import { scheduleReminder } from './reminder.ts';
+import { scheduleReminder } from './ranges.ts';
 
 /** Announces imported bills within a minute. The hourly sweeps make up for a run that is cut short. */
 export const importAnnouncementSweep: Sweep = {

@@ -7,18 +7,18 @@ import {
   NEW_BILL_DAYS,
 } from '@city-gas/rules/reminders-schedule';
 import { sql } from 'kysely';
+import { buildTextArray } from '../../db/arrays.ts';
 import type { OperationContext } from '../../http/route-context.ts';
-import type { Reminder } from './reminder.ts';
+import { buildRangeCondition, type Reminder } from './reminder.ts';
 
 function selectDueBills(
   type: BillReminderType,
   { db, today }: OperationContext,
   holidays: Holidays,
-  candidates = db.selectFrom('bills').selectAll(),
 ) {
   const dueDates = getDueDateRanges(today, holidays)[type];
   const bills = db
-    .selectFrom(candidates.as('bills'))
+    .selectFrom('bills')
     .whereRef('paidKrw', '<', 'amountKrw')
     .where('dueDate', '>=', dueDates.first)
     .where('dueDate', '<=', dueDates.last);
@@ -35,9 +35,11 @@ function createBillReminder(type: BillReminderType, templates: Reminder['templat
   return {
     type,
     templates,
-    selectRecipients: (context, holidays) =>
+    selectRecipients: (context, range, holidays) =>
       selectDueBills(type, context, holidays)
         .innerJoin('links', 'links.contractId', 'bills.contractId')
+        .where(buildRangeCondition('bills.contractId', range))
+        .where(buildRangeCondition('links.contractId', range))
         .select([
           'links.userId',
           'links.contractId',
@@ -47,13 +49,8 @@ function createBillReminder(type: BillReminderType, templates: Reminder['templat
         ]),
     async loadVariables(context, billIds) {
       const holidays = await context.services.holidayCache.getHolidays(context.db);
-      // `offset` forces lookups by ID. Just after an import, the planner takes its due date to be rare.
-      const candidates = context.db
-        .selectFrom('bills')
-        .selectAll()
-        .where(sql<boolean>`id = any(${billIds})`)
-        .offset(0);
-      const bills = await selectDueBills(type, context, holidays, candidates)
+      const bills = await selectDueBills(type, context, holidays)
+        .where(sql<boolean>`id = any(${buildTextArray(billIds)})`)
         .select(['id', 'period', 'amountKrw', 'paidKrw', 'dueDate'])
         .execute();
       return new Map(

@@ -4,11 +4,11 @@ import { billDueSoonReminder, billIssuedReminder, billOverdueReminder } from './
 import { addDeviceRoutes } from './device-routes.ts';
 import { inspectionReminder } from './inspection-reminder.ts';
 import { addPreferenceRoutes } from './preference-routes.ts';
+import { scheduleReminder } from './ranges.ts';
 import { windowClosingReminder, windowOpenedReminder } from './reading-reminders.ts';
-import { scheduleReminder } from './reminder.ts';
 import { visitReminder } from './visit-reminder.ts';
 
-const reminders = [
+export const reminders = [
   billIssuedReminder,
   billDueSoonReminder,
   billOverdueReminder,
@@ -22,7 +22,6 @@ const reminderSweep: Sweep = {
   name: 'schedule-reminders',
   interval: 'hour',
   async run(context) {
-    // One at a time: each occupies a database CPU for seconds, and requests need the others.
     for (const reminder of reminders) await scheduleReminder(context, reminder);
   },
 };

@@ -4,7 +4,7 @@ import { INSPECTION_NOTICE_DAYS } from '@city-gas/rules/reminders-schedule';
 import { type NotNull, sql } from 'kysely';
 import type { OperationContext } from '../../http/route-context.ts';
 import { selectActiveContracts } from './active-contracts.ts';
-import type { Reminder } from './reminder.ts';
+import { buildRangeCondition, type Reminder } from './reminder.ts';
 
 /** A safety check this recent counts, although the supplier may not have moved the due date yet. */
 const RECENT_CHECK_DAYS = 30;
@@ -35,9 +35,11 @@ export const inspectionReminder: Reminder = {
       body: 'Your gas safety check is due by #{dueDate}. Book a visit in the app. Customer number #{customerNo}',
     },
   },
-  selectRecipients: (context) =>
+  selectRecipients: (context, range) =>
     selectUnbookedContracts(context)
       .innerJoin('links', 'links.contractId', 'contracts.id')
+      .where(buildRangeCondition('contracts.id', range))
+      .where(buildRangeCondition('links.contractId', range))
       .select([
         'links.userId',
         'links.contractId',

@@ -6,7 +6,7 @@ import {
 import { sql } from 'kysely';
 import type { OperationContext } from '../../http/route-context.ts';
 import { selectActiveContracts } from './active-contracts.ts';
-import type { Reminder } from './reminder.ts';
+import { buildRangeCondition, type Reminder } from './reminder.ts';
 
 interface WindowRow {
   startDay: number;
@@ -42,9 +42,11 @@ function createReadingReminder(
   return {
     type,
     templates,
-    selectRecipients: (context) =>
+    selectRecipients: (context, range) =>
       selectUnreadContracts(type, context)
         .innerJoin('links', 'links.contractId', 'contracts.id')
+        .where(buildRangeCondition('contracts.id', range))
+        .where(buildRangeCondition('links.contractId', range))
         .select([
           'links.userId',
           'links.contractId',

@@ -3,7 +3,7 @@ import { openVisitStates } from '@city-gas/rules/visits';
 import { sql } from 'kysely';
 import type { OperationContext } from '../../http/route-context.ts';
 import { loadVisitVariables } from '../visits/messages.ts';
-import type { Reminder } from './reminder.ts';
+import { buildRangeCondition, type Reminder } from './reminder.ts';
 
 /** Everyone linked, or the person who booked a move-in, which has no contract yet. */
 const recipientId = sql<string | null>`
@@ -28,9 +28,15 @@ export const visitReminder: Reminder = {
       body: 'Your visit is tomorrow: #{type}\nTime: #{time}\nAddress: #{address}\nTechnician: #{technician}\nQuestions: #{centrePhone}',
     },
   },
-  selectRecipients: (context) =>
+  selectRecipients: (context, range) =>
     selectTomorrowsVisits(context)
       .leftJoin('links', 'links.contractId', 'visits.contractId')
+      .where((eb) =>
+        // A move-in has no contract, and goes with the first range.
+        range.firstContractId === 0
+          ? eb('visits.contractId', 'is', null).or(buildRangeCondition('visits.contractId', range))
+          : buildRangeCondition('visits.contractId', range),
+      )
       .where(recipientId, 'is not', null)
       .select([
         recipientId.as('userId'),
