@@ -1,5 +1,6 @@
 import { assert, expect, vi } from 'vitest';
 import { createOfficeClient } from '../../support/factories.ts';
+import { importFile, RECEIPT_HEADER } from '../../support/imports.ts';
 import {
   createPendingPayment,
   decideAtGateway,
@@ -12,12 +13,12 @@ import type { TestServer } from '../../support/test-server.ts';
 const DAY_MINUTES = 24 * 60;
 
 async function createApprovedPayment(server: TestServer) {
-  const { payment } = await createPendingPayment(server);
+  const { payment, fetchBill } = await createPendingPayment(server);
   await decideAtGateway(server, payment, 'approve');
   const gateway = server.standIns.paymentGateway;
   const session = gateway.sessions.get(payment.id);
   assert(session);
-  return { payment, gateway, session };
+  return { payment, gateway, session, fetchBill };
 }
 
 /** Runs the hourly reconciliation `runCount` times while the gateway cannot list its charges. */
@@ -70,6 +71,19 @@ test("a refund from the gateway's dashboard is reported", async ({ server }) => 
   expect(await listOpenIncidents(server)).toMatchObject([
     { kind: 'refundMismatch', expectedKrw: 0, gatewayKrw: 38_120 },
   ]);
+});
+
+test('staff can reverse a payment that was cancelled at the gateway', async ({ server }) => {
+  const { payment, gateway, session, fetchBill } = await createApprovedPayment(server);
+  await gateway.refundPayment({ ...session.transaction, refundId: 'dashboard', reason: 'Manual' });
+  await runWorkAfter(server, DAY_MINUTES);
+
+  await importFile(server, 'receipts', [
+    RECEIPT_HEADER,
+    `R-1,${payment.billIds[0]},reversal,38120,2026-06-17`,
+  ]);
+
+  expect(await fetchBill()).toMatchObject({ owedKrw: 38_120 });
 });
 
 test('a charge for an unknown order is reported', async ({ server }) => {

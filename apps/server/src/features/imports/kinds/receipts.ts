@@ -3,12 +3,13 @@ import type { ImportRow } from '@city-gas/rules/import-columns';
 import type { ImportError } from '@city-gas/rules/import-errors';
 import { MAX_LISTED_ERROR_COUNT } from '@city-gas/rules/imports';
 import { type RawBuilder, sql } from 'kysely';
+import { buildTextArray } from '../../../db/arrays.ts';
 import type { Database } from '../../../db/connection.ts';
 import { fetchInBatches } from '../../../db/cursor.ts';
 import { recordDebitResults } from '../../auto-debit/record-results.ts';
 import { lockBills } from '../../ledger/lock-bills.ts';
 import { postLedgerEntries } from '../../ledger/post-entries.ts';
-import { buildTextArray, type ImportContext, type Importer, refuseRow } from './importer.ts';
+import { type ImportContext, type Importer, refuseRow } from './importer.ts';
 
 /** Keeps `bills.paid_krw` within its `integer` column. */
 const MAX_PAID_KRW = 2_000_000_000;
@@ -36,18 +37,27 @@ async function loadReceiptsByBillId(db: Database, billIds: RawBuilder<string[]>)
   return Map.groupBy(rows, (receipt) => receipt.billId);
 }
 
-/** A reversal can take back only bank money, and only as much of it as has not been refunded. */
+/**
+ * A reversal can take back only as much as has not been refunded, of bank money and of the app
+ * payments that reconciliation found cancelled or missing at the gateway.
+ */
 async function findExcessReversals({ db }: ImportContext): Promise<ImportError[]> {
   const { rows } = await sql<ImportError>`
     with totals as (
       select bill_id, sum(amount_krw) as amount_krw, max(row_no) filter (where kind = 'reversal') as row_no
       from staged_rows group by bill_id having sum(amount_krw) < 0
+    ), lost_payments as (
+      select order_id from payment_incidents
+      where kind = 'missingCharge' or (kind = 'refundMismatch' and gateway_krw > expected_krw)
     )
     select row_no, 'amountKrw' as "column", 'reversalExceedsReceipts' as cause, '{}'::json as "values"
     from totals join bills on bills.id = totals.bill_id
     where -totals.amount_krw > least(bills.paid_krw, (
       select coalesce(sum(amount_krw), 0) from ledger_entries
-      where bill_id = bills.id and kind in ('bankCounter', 'autoDebit', 'reversal')
+      where bill_id = bills.id and (
+        kind in ('bankCounter', 'autoDebit', 'reversal')
+        or (kind = 'app' and reference in (select order_id from lost_payments))
+      )
     ))
     order by row_no
     limit ${MAX_LISTED_ERROR_COUNT}`.execute(db);
