@@ -19,7 +19,7 @@ function reportError(error: unknown): number {
     return exitCodes.refused;
   }
   // Errors from PostgreSQL and the operating system have a code. Any other is a defect.
-  console.error(error instanceof Error && 'code' in error ? error.message : error);
+  console.error(error instanceof Error && 'code' in error && error.code ? error.message : error);
   return exitCodes.failure;
 }
 

@@ -9,7 +9,7 @@ import { runCases, selectCases } from './run-cases.ts';
 import { listFileCases } from './transport-cases.ts';
 
 const ROUND_COUNT = 9;
-/** Each import starts a thread, which takes as long as a hundred other requests. */
+/** Each import starts a process, which takes as long as a hundred other requests. */
 const MAX_CASES_PER_IMPORT_ROUTE = 100;
 
 const { values: flags } = parseArgs({

@@ -1,5 +1,4 @@
 import { stat } from 'node:fs/promises';
-import { constants, setPriority } from 'node:os';
 import path from 'node:path';
 import type { ImportRun } from '@city-gas/contract/features/imports';
 import { formatNumber } from '@city-gas/rules/format';
@@ -45,8 +44,6 @@ async function importFile(
   if (!stats?.isFile())
     throw new CommandError('usage', `${filePath} does not exist or is not a regular file.`);
 
-  // On a host that also runs the server, customers' requests get the CPU first.
-  setPriority(constants.priority.PRIORITY_LOW);
   const job = {
     databaseUrl: getDatabaseUrl(),
     kind,

@@ -35,6 +35,23 @@ test('a refused file exits with 1 and names row, column and cause', async ({ ser
   });
 });
 
+test("a database failure exits with 3 and PostgreSQL's message", async ({ server }) => {
+  const { pool, settings } = server.services;
+  await pool.query('alter table contracts add constraint always_false check (false)');
+
+  const command = runOffice(
+    settings.databaseUrl,
+    'import',
+    'contracts',
+    getSamplePath('contracts.csv'),
+  );
+
+  await expect(command).rejects.toMatchObject({
+    code: 3,
+    stderr: 'new row for relation "contracts" violates check constraint "always_false"\n',
+  });
+});
+
 test('a missing DATABASE_URL exits with 2', async () => {
   await expect(
     runOffice(undefined, 'import', 'bills', getSamplePath('bills.csv')),

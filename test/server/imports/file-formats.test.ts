@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { MEGABYTE } from '@city-gas/rules/imports';
-import { zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { expect } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { createContract } from '../../support/factories.ts';
@@ -19,6 +19,9 @@ const workbook = { fileName: 'bills.xlsx' };
 
 test.for<[string, string[]]>([
   ['a BOM and CRLF', [`\ufeff${BILL_HEADER}\r`, `${ROW}\r`]],
+  ['CR alone', [`${BILL_HEADER}\r${ROW}\r`]],
+  ['both CRLF and LF', [`${BILL_HEADER}\r`, ROW, ',,,,,\r', '']],
+  ['CRLF and quoted cells', [`${BILL_HEADER}\r`, `"${ROW.replaceAll(',', '","')}"\r`, '']],
   ['tabs', [BILL_HEADER, ROW].map((line) => line.replaceAll(',', '\t'))],
   [
     'semicolons and an unquoted comma',
@@ -170,4 +173,17 @@ test.for([
   expect(await previewErrors(server, 'bills', createContent(), workbook)).toMatchObject([
     { cause },
   ]);
+});
+
+test('an xlsx file whose one distant cell would exhaust the memory is refused', async ({
+  server,
+}) => {
+  const files = unzipSync(await writeExcelFile([['id']]).toBuffer());
+  files['xl/worksheets/sheet1.xml'] = Buffer.from(
+    '<worksheet><sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>',
+  );
+
+  await expect(importFile(server, 'bills', zipSync(files), workbook)).rejects.toMatchObject({
+    code: 'bodyTooLarge',
+  });
 });

@@ -7,6 +7,12 @@ import { from as copyFrom } from 'pg-copy-streams';
 import type { Database } from '../../db/connection.ts';
 import type { TableRecord } from './kinds/importer.ts';
 
+/**
+ * PostgreSQL checks foreign keys when a COPY ends, which takes nearly as long as the COPY itself. With
+ * several short ones, it does so while later batches are being parsed.
+ */
+export const BATCHES_PER_COPY = 20;
+
 /** A transaction together with its pg client, which COPY needs. */
 export interface CopyTransaction {
   db: Database;
@@ -36,11 +42,11 @@ export function serializeRecords(records: TableRecord[]): CopyData {
 }
 
 /**
- * Keeps one COPY open across consecutive writes to the same columns, so that PostgreSQL never waits for
+ * Keeps one COPY open across consecutive writes to the same columns, so that PostgreSQL seldom waits for
  * a round trip between batches. Call `flush` before any other statement on the connection.
  */
 export function createCopyWriter({ db, client }: CopyTransaction) {
-  let openCopy: { statement: string; stream: Writable } | undefined;
+  let openCopy: { statement: string; stream: Writable; batchCount: number } | undefined;
 
   async function flush(): Promise<void> {
     if (openCopy) await finished(openCopy.stream.end());
@@ -53,8 +59,10 @@ export function createCopyWriter({ db, client }: CopyTransaction) {
     const statement = sql`copy ${sql.table(table)} (${columns}) from stdin (format csv)`.compile(
       db,
     ).sql;
-    if (openCopy?.statement !== statement) await flush();
-    openCopy ??= { statement, stream: client.query(copyFrom(statement)) };
+    if (openCopy?.statement !== statement || openCopy.batchCount === BATCHES_PER_COPY)
+      await flush();
+    openCopy ??= { statement, stream: client.query(copyFrom(statement)), batchCount: 0 };
+    openCopy.batchCount += 1;
     if (!openCopy.stream.write(`${csv}\n`)) await once(openCopy.stream, 'drain');
   }
 

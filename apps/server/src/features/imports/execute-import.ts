@@ -6,8 +6,8 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/connection.ts';
 import { fetchInBatches } from '../../db/cursor.ts';
 import { appendAuditEntry } from '../../http/audit.ts';
-import { createCopyWriter, type CopyTransaction } from './copy-records.ts';
-import { acquireWriteLock, recordImportEnd, recordImportStart } from './history.ts';
+import { BATCHES_PER_COPY, createCopyWriter, type CopyTransaction } from './copy-records.ts';
+import { acquireWriteLock, recordImportEnd, recordImportStart, recordProgress } from './history.ts';
 import { listColumnNames } from './input/header.ts';
 import { parseSource } from './input/parse-rows.ts';
 import { UnreadableInputError } from './input/table.ts';
@@ -18,6 +18,7 @@ import { receiptImporter } from './kinds/receipts.ts';
 import { lookUpBatches, planBatches } from './plan-batches.ts';
 import type { ImportJob, ProgressListener } from './run-import.ts';
 import { addBatch, addErrors, createEmptySummary } from './summary.ts';
+import { throttleBatches } from './throttle-batches.ts';
 
 const importers: { [Kind in ImportKind]: Importer<Kind> } = {
   contracts: contractImporter,
@@ -35,9 +36,9 @@ interface ImportConnections {
   writer: CopyTransaction;
 }
 
-/** Produces the next item while the consumer works on the current one. */
-function prefetchItems<Item>(items: AsyncIterable<Item>): AsyncIterable<Item> {
-  return Readable.from(items, { highWaterMark: 1 });
+/** Produces up to `itemCount` items while the consumer works on the current one. */
+function prefetchItems<Item>(items: AsyncIterable<Item>, itemCount = 1): AsyncIterable<Item> {
+  return Readable.from(items, { highWaterMark: itemCount });
 }
 
 function getFinalState(job: ImportJob, summary: ImportSummary): ImportState {
@@ -74,24 +75,33 @@ export async function executeImport<Kind extends ImportKind>(
     writer.db,
   );
 
+  let reportedPercent = 0;
+  async function reportProgress(progressPercent: number): Promise<void> {
+    if (progressPercent === reportedPercent) return;
+    reportedPercent = progressPercent;
+    const progress = { importId, progressPercent, summary };
+    onProgress(progress);
+    await recordProgress(pool, progress);
+  }
+
   const copyWriter = createCopyWriter(writer);
   let columnNames: string[] = [];
   try {
-    const parsedBatches = prefetchItems(parseSource<Kind>(kind, source));
+    const parsedBatches = prefetchItems(throttleBatches(pool, parseSource<Kind>(kind, source)));
     const plannableBatches = lookUpBatches(
       { ...context, db: pool, session },
       importer,
       parsedBatches,
     );
     const plannedBatches = planBatches(importer, prefetchItems(plannableBatches));
-    for await (const batch of prefetchItems(plannedBatches)) {
+    for await (const batch of prefetchItems(plannedBatches, BATCHES_PER_COPY)) {
       columnNames = listColumnNames(batch.header);
       addBatch(summary, batch);
       if (summary.errorCount === 0 && !(isPreview && importer.directTable)) {
         await copyWriter.writeRecords(importer.directTable ?? 'stagedRows', batch.created);
         await copyWriter.writeRecords('stagedRows', batch.updated);
       }
-      onProgress({ importId, progressPercent: Math.floor(batch.progress * 100), summary });
+      await reportProgress(Math.floor(batch.progress * 100));
     }
   } catch (error) {
     if (!(error instanceof UnreadableInputError)) throw error;

@@ -2,12 +2,12 @@ import type { ImportRow } from '@city-gas/rules/import-columns';
 import type { ImportError } from '@city-gas/rules/import-errors';
 import type { ImportKind } from '@city-gas/rules/imports';
 import { sql } from 'kysely';
+import { buildTextArray } from '../../db/arrays.ts';
 import type { Database } from '../../db/connection.ts';
 import { type CopyData, serializeRecords } from './copy-records.ts';
 import { type Header, listColumnNames } from './input/header.ts';
 import type { ParsedBatch } from './input/parse-rows.ts';
 import {
-  buildTextArray,
   type ImportContext,
   type Importer,
   refuseRow,

@@ -14,7 +14,8 @@ const renderPool = new Piscina<Paper, Uint8Array>({
   filename: new URL('./render-thread.ts', import.meta.url).href,
   minThreads: 0,
   maxThreads: 1,
-  idleTimeout: 600_000,
+  // V8 sometimes aborts the process when a thread that has stripped types ends.
+  idleTimeout: Infinity,
   maxQueue: 50,
   // Without a limit, V8 lets hundreds of megabytes of parsed fonts wait for collection.
   resourceLimits: { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 24 },

@@ -63,5 +63,7 @@ export function listColumnNames(header: Header): string[] {
 
 export function listIgnoredHeaders({ cells, columns }: Header): string[] {
   const usedIndexes = new Set(columns.map((column) => column.cellIndex));
-  return cells.flatMap((cell, index) => (cell?.trim() && !usedIndexes.has(index) ? [cell] : []));
+  return cells.flatMap((cell, index) =>
+    cell?.trim() && !usedIndexes.has(index) ? [cell.trim()] : [],
+  );
 }

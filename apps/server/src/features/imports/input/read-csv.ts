@@ -3,17 +3,9 @@ import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { type ImportEncoding, type ImportKind, MAX_HEADER_ROW_NO } from '@city-gas/rules/imports';
 import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { CsvError, parse } from 'csv-parse';
 import { findHeader } from './header.ts';
-import {
-  BATCH_ROW_COUNT,
-  createFileError,
-  type TableBatch,
-  type TableRow,
-  UnreadableInputError,
-} from './table.ts';
-
-const MAX_ROW_LENGTH = 100_000;
+import { parseCsv } from './parse-csv.ts';
+import { BATCH_ROW_COUNT, createFileError, type TableBatch, type TableRow } from './table.ts';
 
 async function* readText(
   path: string,
@@ -33,7 +25,7 @@ async function* readText(
   }
 }
 
-/** Returns the delimiter that yields a header. csv-parse's `delimiter_auto` throws on Hangul. */
+/** Returns the delimiter that yields a header. A guess from cell counts would be misled by `38,120`. */
 function findDelimiter(kind: ImportKind, head: string): string | undefined {
   const lines = head.split(/\r\n?|\n/, MAX_HEADER_ROW_NO);
   return [',', '\t', ';'].find((delimiter) =>
@@ -56,28 +48,14 @@ export async function* readCsv(
 
   let progress = 0;
   const text = readText(path, encoding, (byteCount) => (progress = byteCount / size));
-  const parser = parse({
-    delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    max_record_size: MAX_ROW_LENGTH,
-  });
-  let rows: TableRow[] = [];
-  let rowNo = 0;
-  try {
-    for await (const cells of Readable.from(text).compose(parser) as AsyncIterable<string[]>) {
-      rowNo += 1;
-      rows.push({ rowNo, cells });
-      if (rows.length < BATCH_ROW_COUNT) continue;
-      yield { rows, progress };
-      rows = [];
+  // With CRLF, the CR is trimmed from the last cell as white space.
+  const newline = /^[^\r\n]*\r+[^\r\n]/.test(head) ? '\r' : '\n';
+  const rows: TableRow[] = [];
+  for await (const parsedRows of parseCsv(text, { delimiter, newline })) {
+    for (const row of parsedRows) {
+      rows.push(row);
+      if (rows.length === BATCH_ROW_COUNT) yield { rows: rows.splice(0), progress };
     }
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    throw new UnreadableInputError([
-      { rowNo: parser.info.records + 1, column: null, cause: 'quoteNotClosed', values: {} },
-    ]);
   }
   yield { rows, progress };
 }

@@ -37,7 +37,7 @@ export async function* readSource(
   if (source.type === 'json') {
     yield* readJsonRows(source.rows);
   } else if (isWorkbookName(source.fileName)) {
-    // Every import starts a new thread, and few of them need the xlsx libraries.
+    // Every import starts a new process, and few of them need the xlsx libraries.
     const { readWorkbook } = await import('./read-workbook.ts');
     yield* readWorkbook(kind, source.path);
   } else {

@@ -3,15 +3,10 @@ import { addMinutes } from '@city-gas/rules/calendar';
 import { chooseBilledContract } from '@city-gas/rules/contracts';
 import type { ImportRow } from '@city-gas/rules/import-columns';
 import { sql } from 'kysely';
+import { buildTextArray } from '../../../db/arrays.ts';
 import type { Database } from '../../../db/connection.ts';
 import { blockMandateChanges, buildSchedulableCondition } from '../../auto-debit/schedule.ts';
-import {
-  buildTextArray,
-  hasChanges,
-  type ImportContext,
-  type Importer,
-  refuseRow,
-} from './importer.ts';
+import { hasChanges, type ImportContext, type Importer, refuseRow } from './importer.ts';
 
 /** A mandate's `updated_at` is the start of its request, which precedes the commit by less than this. */
 const MANDATE_COMMIT_MARGIN_MINUTES = 10;
@@ -51,16 +46,13 @@ async function loadBillsById(db: Database, rows: ImportRow<'bills'>[], columnNam
   return new Map(bills.map((bill) => [bill.id, bill]));
 }
 
-// The next two statements assign the condition. As a filter, it would let PostgreSQL read every new
-// bill through the index on `due_date`.
-
 /** A correction releases no bill, because the bank may have the debit order already. */
 async function scheduleCorrectedBills({ db, today }: ImportContext): Promise<void> {
   await sql`
-    update bills set is_debit_scheduled = ${buildSchedulableCondition(today)}
-    from staged_rows join auto_debits using (contract_id)
-    where staged_rows.id = bills.id and auto_debits.state = 'active'
-      and not bills.is_debit_scheduled`.execute(db);
+    update bills set is_debit_scheduled = true
+    from staged_rows
+    where staged_rows.id = bills.id and not bills.is_debit_scheduled
+      and ${buildSchedulableCondition(today)}`.execute(db);
 }
 
 /** A mandate that changed during the import could not schedule or release its uncommitted bills. */
@@ -111,7 +103,10 @@ export const billImporter: Importer<'bills'> = {
       if (!stored) {
         const isDebitScheduled =
           hasMandate && bill.amountKrw > 0 && bill.dueDate >= earliestDebitDate;
-        return { action: 'create', record: { contractId, issuedAt, isDebitScheduled, ...bill } };
+        return {
+          action: 'create',
+          record: Object.assign(bill, { contractId, issuedAt, isDebitScheduled }),
+        };
       }
       if (stored.contractId !== contractId) {
         const values = { text: bill.id, customerNo: stored.customerNo, startsOn: stored.startsOn };

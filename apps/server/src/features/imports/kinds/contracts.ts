@@ -4,9 +4,9 @@ import { importColumns, type ImportRow } from '@city-gas/rules/import-columns';
 import type { ImportError } from '@city-gas/rules/import-errors';
 import { MAX_LISTED_ERROR_COUNT } from '@city-gas/rules/imports';
 import { type Selectable, sql } from 'kysely';
+import { buildTextArray } from '../../../db/arrays.ts';
 import type { Contracts } from '../../../db/schema.ts';
 import {
-  buildTextArray,
   hasChanges,
   type ImportContext,
   type Importer,

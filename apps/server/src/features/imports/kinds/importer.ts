@@ -4,7 +4,7 @@ import type { ImportRow } from '@city-gas/rules/import-columns';
 import type { ImportCause, ImportError } from '@city-gas/rules/import-errors';
 import type { ImportKind } from '@city-gas/rules/imports';
 import type { RefusalValues } from '@city-gas/rules/verdict';
-import { type RawBuilder, sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import type { Database } from '../../../db/connection.ts';
 
 export interface ImportContext {
@@ -61,9 +61,4 @@ export function hasChanges(stored: TableRecord, incoming: TableRecord): boolean 
     const isNumeric = typeof value === 'number' && typeof stored[name] === 'string';
     return isNumeric ? Number(stored[name]) !== value : !isDeepStrictEqual(stored[name], value);
   });
-}
-
-/** Sends `values` as JSON, which Node serializes much faster than pg serializes an array. */
-export function buildTextArray(values: (string | number)[]): RawBuilder<string[]> {
-  return sql`array(select json_array_elements_text(${JSON.stringify(values)}))`;
 }

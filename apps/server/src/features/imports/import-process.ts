@@ -1,17 +1,28 @@
 import { once } from 'node:events';
-import { parentPort, workerData } from 'node:worker_threads';
+import { constants, getPriority, setPriority } from 'node:os';
 import type pg from 'pg';
 import { connectDatabase } from '../../db/connection.ts';
 import { executeImport } from './execute-import.ts';
-import type { ImportJob, ThreadMessage } from './run-import.ts';
+import type { ImportJob, ImportMessage } from './run-import.ts';
 
-const job = workerData as ImportJob;
-
-function sendMessage(message: ThreadMessage): void {
-  parentPort?.postMessage(message);
+function sendMessage(message: ImportMessage): void {
+  process.send?.(message);
 }
 
-// Any error ends this thread. That closes its connections, and PostgreSQL rolls the import back.
+// Exiting closes the connections, and PostgreSQL then rolls the import back.
+process.on('disconnect', () => process.exit(1));
+process.on('uncaughtException', (error: NodeJS.ErrnoException) => {
+  // Serialization keeps only an error's message and stack.
+  const message: ImportMessage = { type: 'error', error, code: error.code };
+  process.send?.(message, () => process.exit(1));
+});
+// A stop signal reaches the whole process group, and a stopping server finishes its requests.
+process.on('SIGINT', () => {}).on('SIGTERM', () => {});
+
+const [job] = (await once(process, 'message')) as [ImportJob];
+// Customers' requests get the CPU first. Only root may raise a priority that is lower already.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+
 const { db, pool } = connectDatabase({
   databaseUrl: job.databaseUrl,
   poolSize: 4,
