@@ -52,11 +52,16 @@ export async function consumeRateLimits(
  * and releasing afterwards stops concurrent attempts from exceeding a limit.
  */
 export async function releaseRateLimits(db: Database, limits: RateLimit[]): Promise<void> {
-  for (const limit of limits) {
-    await db
-      .updateTable('rateLimits')
-      .set({ attemptCount: sql`greatest(attempt_count - 1, 0)` })
-      .where('keyHash', '=', hashKey(limit))
-      .execute();
-  }
+  // Locks in key order, so that two releases cannot deadlock.
+  const keyHashes = db
+    .selectFrom('rateLimits')
+    .select('keyHash')
+    .where('keyHash', 'in', limits.map(hashKey))
+    .orderBy('keyHash')
+    .forNoKeyUpdate();
+  await db
+    .updateTable('rateLimits')
+    .set({ attemptCount: sql`greatest(attempt_count - 1, 0)` })
+    .where('keyHash', 'in', keyHashes)
+    .execute();
 }
