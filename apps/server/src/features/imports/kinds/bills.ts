@@ -61,7 +61,7 @@ async function applyMandateChanges({ db, now, today }: ImportContext): Promise<v
   await sql`
     update bills set is_debit_scheduled = ${buildSchedulableCondition(today)}
     where contract_id in (select contract_id from auto_debits where updated_at >= ${changedSince})
-      and issued_at = ${now}`.execute(db);
+      and issued_at = ${now} and paid_krw < amount_krw`.execute(db);
 }
 
 export const billImporter: Importer<'bills'> = {
